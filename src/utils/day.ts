@@ -40,6 +40,11 @@ export function dayAt(instant: number, offsetMin: number): Day {
   return Math.floor((instant + offsetMin * MINUTE_MS) / DAY_MS);
 }
 
+/** Numbers the local clock hours, so two instants in the same hour give the same result. */
+export function hourAt(instant: number, offsetMin: number): number {
+  return Math.floor((instant + offsetMin * MINUTE_MS) / HOUR_MS);
+}
+
 /** 0 for Sunday to 6 for Saturday. */
 export function weekdayOf(day: Day): number {
   return (((day + 4) % 7) + 7) % 7;
