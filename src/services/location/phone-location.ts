@@ -1,0 +1,3 @@
+import type { Location } from './location.types';
+
+export const phoneLocation: Location = { onFixes: () => undefined };
