@@ -1,0 +1,82 @@
+import { useEffect, useId, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { create } from 'zustand';
+import { TOUCH_SIZE } from '@/theme/theme';
+import { FONTS } from '@/theme/typography';
+
+interface Toast {
+  id: number;
+  message: string;
+  undo?: () => Promise<unknown>;
+}
+
+const useToasts = create<{ toast: Toast | null; hosts: string[] }>(() => ({ toast: null, hosts: [] }));
+let lastId = 0;
+
+/** Says what happened, at the foot of the screen or sheet in front, with a way to take it back. */
+export function showToast(message: string, undo?: Toast['undo']): void {
+  lastId += 1;
+  useToasts.setState({ toast: { id: lastId, message, undo } });
+}
+
+export function dismissToast(): void {
+  useToasts.setState({ toast: null });
+}
+
+function takeBack(undo: () => Promise<unknown>): void {
+  undo().then(
+    () => showToast('Change undone'),
+    () => showToast('That couldn’t be undone. Try again.', undo),
+  );
+}
+
+/** Shows the toast at the foot of its parent. Of several hosts, the latest to appear is the one in front. */
+export function ToastHost(): ReactNode {
+  const id = useId();
+  const toast = useToasts((state) => (state.hosts.at(-1) === id ? state.toast : null));
+  useEffect(() => {
+    useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+    return () => useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+  }, [id]);
+
+  if (!toast) return null;
+  const { undo } = toast;
+  return (
+    <View style={styles.host}>
+      <Snackbar
+        key={toast.id}
+        visible
+        duration={undo ? 9000 : 5000}
+        onDismiss={dismissToast}
+        wrapperStyle={styles.wrapper}
+        style={styles.bar}
+        action={
+          undo && {
+            label: 'Undo',
+            onPress: () => takeBack(undo),
+            contentStyle: styles.undo,
+            labelStyle: styles.undoLabel,
+          }
+        }
+      >
+        {toast.message}
+      </Snackbar>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  wrapper: { position: 'relative', maxWidth: 560, paddingBottom: 0 },
+  bar: { borderRadius: 16, marginHorizontal: 12 },
+  undo: { minHeight: TOUCH_SIZE },
+  undoLabel: { fontFamily: FONTS.bold },
+});
