@@ -1,0 +1,7 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Screen, BackHeader } from '@/components/ui';
+
+export function VisaRuleScreen(props: StaticScreenProps<{ id: string }>): ReactNode {
+  return <Screen header={<BackHeader title="Rule" />}>{null}</Screen>;
+}

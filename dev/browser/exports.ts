@@ -1,0 +1,3 @@
+import type { Exports } from '@/services/exports/exports.types';
+
+export const browserExports: Exports = {};

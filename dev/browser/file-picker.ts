@@ -1,0 +1,3 @@
+import type { FilePicker } from '@/services/file-picker/file-picker.types';
+
+export const browserFilePicker: FilePicker = {};

@@ -1,0 +1,3 @@
+import type { Network } from '@/services/network/network.types';
+
+export const browserNetwork: Network = {};

@@ -1,0 +1,3 @@
+import type { Photos } from '@/services/photos/photos.types';
+
+export const browserPhotos: Photos = {};

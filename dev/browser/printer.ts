@@ -1,0 +1,3 @@
+import type { Printer } from '@/services/printer/printer.types';
+
+export const browserPrinter: Printer = {};

@@ -1,0 +1,3 @@
+import type { Widgets } from '@/services/widgets/widgets.types';
+
+export const browserWidgets: Widgets = {};

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function RuleAlerts(): ReactNode {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function ExtendStayCard(): ReactNode {
+  return null;
+}

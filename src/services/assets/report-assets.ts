@@ -1,0 +1,3 @@
+export const REPORT_ASSETS: Record<string, number> = {
+  'forms/f2555-2025.pdf': require('../../../assets/forms/f2555-2025.pdf'),
+};

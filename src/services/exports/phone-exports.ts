@@ -1,0 +1,3 @@
+import type { Exports } from './exports.types';
+
+export const phoneExports: Exports = {};

@@ -1,0 +1,3 @@
+import type { FilePicker } from './file-picker.types';
+
+export const phoneFilePicker: FilePicker = {};

@@ -1,0 +1,3 @@
+import type { Widgets } from './widgets.types';
+
+export const phoneWidgets: Widgets = {};
