@@ -33,3 +33,11 @@ export function isCounted({ today, taxHomeStart }: Ledger, { day, isFullForeignD
 export const gapsOf = memoize((ledger: Ledger): DayRange[] =>
   toRanges(ledger.days.filter((record) => record.isGap).map((record) => record.day)),
 );
+
+/** Past days that the user may count and has not, oldest first. */
+export const claimableDaysOf = memoize(({ days, today, taxHomeStart }: Ledger): DayRecord[] =>
+  days.filter(
+    ({ claim, reason, day }) =>
+      claim !== null && reason !== 'claimed' && day < today && day >= (taxHomeStart ?? day),
+  ),
+);
