@@ -12,6 +12,7 @@ const FEATURES = [
   'map',
   'trips',
   'stays',
+  'review',
   'calendar',
   'tracking',
   'visas',

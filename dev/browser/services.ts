@@ -1,3 +1,4 @@
+import { enableScreens } from 'react-native-screens';
 import { showToast } from '@/components/ui';
 import { bundledAsset } from '@/services/assets/bundled-asset';
 import { newId, phoneDevice } from '@/services/device/phone-device';
@@ -12,6 +13,9 @@ import { browserPhotos } from './photos';
 import { browserPrinter } from './printer';
 import { browserSqlite } from './sqlite';
 import { browserWidgets } from './widgets';
+
+// Hides the tabs that are not in front, as a phone does by default.
+enableScreens();
 
 type LocaleWithWeeks = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
 

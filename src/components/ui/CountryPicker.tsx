@@ -39,7 +39,7 @@ export function CountryPicker({
         value={query}
         onChangeText={setQuery}
         autoCorrect={false}
-        inputMode="search"
+        placeholder="Name or two-letter code"
       />
       <FlashList
         key={query}
