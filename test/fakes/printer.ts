@@ -1,3 +1,4 @@
+/** Gives the HTML itself as the PDF's bytes, so that a test can read what would be printed. */
 export function fakePrinter() {
-  return {};
+  return { toPdf: async (html) => new TextEncoder().encode(html) };
 }
