@@ -1,3 +1,3 @@
 import type { Network } from '@/services/network/network.types';
 
-export const browserNetwork: Network = {};
+export const browserNetwork: Network = { isOnline: async () => navigator.onLine };

@@ -1,3 +1,4 @@
 export function fakeNetwork() {
-  return {};
+  const network = { online: true, isOnline: async () => network.online };
+  return network;
 }
