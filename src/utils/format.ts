@@ -26,6 +26,12 @@ export function formatWeekday(day: Day, today?: Day): string {
   return `${weekdayName(day).slice(0, 3)}, ${formatDay(day, today)}`;
 }
 
+/** "November 2026". */
+export function formatMonth(day: Day): string {
+  const { year, month } = partsOf(day);
+  return `${monthName(month)} ${year}`;
+}
+
 /** "November 30, 2026". */
 export function formatLongDay(day: Day): string {
   const { year, month, date } = partsOf(day);

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '@/theme/use-theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
-import { ToastHost } from './Toast';
+import { dismissToast, ToastHost } from './Toast';
 
 export interface SheetProps {
   title: string;
@@ -34,8 +34,7 @@ export interface SheetProps {
 const MAX_WIDTH = 640;
 const TOP_GAP = 28;
 
-/** A bottom sheet that fills its parent, for a sheet that is a route. Anywhere else, use `Sheet`. */
-export function SheetSurface({
+function Surface({
   title,
   caption,
   actions,
@@ -49,6 +48,8 @@ export function SheetSurface({
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
+  // A toast from the screen behind would cover the sheet's first words.
+  useEffect(() => dismissToast(), []);
 
   function handleSwipedAway(): void {
     onClose();
@@ -127,8 +128,17 @@ export function Sheet(props: SheetProps): ReactNode {
       aria-label={props.title}
       onRequestClose={props.onClose}
     >
-      <SheetSurface {...props} />
+      <Surface {...props} />
     </Modal>
+  );
+}
+
+/** The same sheet for a route with a transparent presentation, which already lies over everything else. */
+export function SheetScreen(props: SheetProps): ReactNode {
+  return (
+    <View role="dialog" aria-modal aria-label={props.title} style={StyleSheet.absoluteFill}>
+      <Surface {...props} />
+    </View>
   );
 }
 
