@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
-import { Screen, BackHeader } from '@/components/ui';
+import { BackHeader, Screen } from '@/components/ui';
+import { ReviewList } from '@/features/review/components/ReviewList';
 
 export function ReviewScreen(): ReactNode {
-  return <Screen header={<BackHeader title="Review days" />}>{null}</Screen>;
+  return (
+    <Screen scroll={false} header={<BackHeader title="Review days" />}>
+      <ReviewList />
+    </Screen>
+  );
 }

@@ -34,6 +34,8 @@ export interface DayRecord {
   /** A country that the day has only because the day before ended there. */
   carriedCountry: CountryCode | null;
   overrideCountry: CountryCode | null;
+  /** The day's points up to this instant are set aside. */
+  asideUntil: number | null;
   inTransit: boolean;
   /** For today this means "on track". `isCounted` says whether a day is in the 330. */
   isFullForeignDay: boolean;

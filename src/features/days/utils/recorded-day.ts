@@ -101,6 +101,7 @@ export function resolveRecordedDay(recorded: RecordedDay, { traces, home }: Evid
     primaryCountry: ended ?? countries.at(-1) ?? null,
     carriedCountry: onlyCarried ? carried : null,
     overrideCountry: hand.overrideCountry,
+    asideUntil: hand.asideUntil,
     inTransit: hand.inTransit === true,
     isFullForeignDay: claimed || flaws.length === 0,
     isGap: false,

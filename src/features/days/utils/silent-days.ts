@@ -94,6 +94,7 @@ export function resolveSilence(silence: Silence, evidence: Evidence): DayRecord[
       primaryCountry: countries.at(-1) ?? null,
       carriedCountry: null,
       overrideCountry: hand.overrideCountry,
+      asideUntil: hand.asideUntil,
       inTransit,
       isFullForeignDay: reason === 'abroad' || reason === 'claimed',
       isGap: reason === 'gap',
