@@ -1,6 +1,23 @@
 import type { ReactNode } from 'react';
-import { Screen, BackHeader } from '@/components/ui';
+import { BackHeader, IconTile, Screen, Text } from '@/components/ui';
+import { Clauses } from '@/features/settings/components/Clauses';
+import { ExampleWeek } from '@/features/settings/components/ExampleWeek';
+import { PageIntro } from '@/features/settings/components/PageIntro';
+import { COUNTING_CLAUSES } from '@/features/settings/constants/counting-page';
 
 export function CountingScreen(): ReactNode {
-  return <Screen header={<BackHeader title="Counting" />}>{null}</Screen>;
+  return (
+    <Screen header={<BackHeader title="How days are counted" />}>
+      <PageIntro
+        art={<IconTile name="moon-outline" size={56} />}
+        title="Midnight to midnight"
+        message="Only whole days abroad count toward 330. Doubt never adds a day, and never makes a visa deadline look later."
+      />
+      <ExampleWeek />
+      <Clauses clauses={COUNTING_CLAUSES} />
+      <Text variant="small" align="center">
+        The tax rules are in IRS Publication 54. This is not tax or legal advice.
+      </Text>
+    </Screen>
+  );
 }

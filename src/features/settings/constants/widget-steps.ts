@@ -1,0 +1,16 @@
+export type Phone = 'iphone' | 'android';
+
+export const WIDGET_STEPS: Record<Phone, readonly { title: string; detail: string }[]> = {
+  iphone: [
+    { title: 'Touch and hold the Home Screen', detail: 'Press an empty spot until the icons jiggle.' },
+    { title: 'Tap Edit, then Add Widget', detail: 'On older versions of iOS, tap + in the top corner.' },
+    { title: 'Search for Daymark', detail: 'Swipe to the size you want.' },
+    { title: 'Tap Add Widget', detail: 'Drag it into place, then tap Done.' },
+  ],
+  android: [
+    { title: 'Touch and hold the home screen', detail: 'Press an empty spot until a menu opens.' },
+    { title: 'Tap Widgets', detail: 'Apps with widgets are listed by name.' },
+    { title: 'Find Daymark', detail: 'Touch and hold the size you want.' },
+    { title: 'Drag it into place', detail: 'Lift your finger to drop it.' },
+  ],
+};

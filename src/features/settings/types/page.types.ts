@@ -1,0 +1,12 @@
+export interface Clause {
+  title: string;
+  paragraphs: readonly string[];
+}
+
+/** Someone else's work that the app is made with. */
+export interface Notice {
+  name: string;
+  licence: string;
+  /** The copyright lines and the licence's terms. */
+  text: string;
+}
