@@ -1,5 +1,84 @@
 import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import { Chip, Flag, Inline, Section } from '@/components/ui';
+import { distanceM } from '@/features/geo/utils/distance';
+import { useTracking } from '@/features/tracking/hooks/use-tracking';
+import { HOUR_MS } from '@/utils/day';
+import { useRuntime } from '../../app/runtime/runtime.provider';
+import { useClockShift } from '../browser/clock';
+import { usePhoneLocation } from '../browser/location';
+import { CITIES, type CityName } from '../sample/cities';
+
+const PERMISSIONS = [
+  { label: 'Not asked', level: 'none', canAsk: true },
+  { label: 'Never', level: 'none', canAsk: false },
+  { label: 'While using', level: 'while-using', canAsk: true },
+  { label: 'Always', level: 'always', canAsk: true },
+] as const;
+
+const METRES_FLOWN_AN_HOUR = 800_000;
 
 export function LocationSection(): ReactNode {
-  return null;
+  const { resume } = useRuntime();
+  const { access } = useTracking();
+  const { city, precise, servicesOn } = usePhoneLocation();
+
+  /** As on coming back from the system's settings. */
+  function change(changes: Partial<ReturnType<typeof usePhoneLocation.getState>>): void {
+    usePhoneLocation.setState(changes);
+    void resume();
+  }
+
+  function moveTo(next: CityName): void {
+    const hours = city ? Math.ceil(distanceM(CITIES[city], CITIES[next]) / METRES_FLOWN_AN_HOUR) : 0;
+    useClockShift.setState(({ shiftMs }) => ({ shiftMs: shiftMs + hours * HOUR_MS }));
+    change({ city: next });
+  }
+
+  return (
+    <>
+      <Section caption="Location permission">
+        <Inline gap={8} wrap>
+          {PERMISSIONS.map(({ label, level, canAsk }) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={access.level === level && (level !== 'none' || access.canAsk === canAsk)}
+              onPress={() => change({ level, canAsk })}
+            />
+          ))}
+          <Chip
+            role="checkbox"
+            label="Precise location"
+            selected={precise}
+            onPress={() => change({ precise: !precise })}
+          />
+          <Chip
+            role="checkbox"
+            label="Location services"
+            selected={servicesOn}
+            onPress={() => change({ servicesOn: !servicesOn })}
+          />
+        </Inline>
+      </Section>
+      <Section
+        caption="Move the phone"
+        aside={access.level === 'none' ? 'Recorded once location is allowed' : undefined}
+        footnote="Going from city to city advances the clock by the flight, so that the fix is no stray."
+      >
+        <ScrollView horizontal contentContainerStyle={{ gap: 8 }}>
+          <Chip label="This browser" selected={city === null} onPress={() => change({ city: null })} />
+          {(Object.keys(CITIES) as CityName[]).map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              leading={<Flag code={CITIES[name].country} size={20} />}
+              selected={city === name}
+              onPress={() => moveTo(name)}
+            />
+          ))}
+        </ScrollView>
+      </Section>
+    </>
+  );
 }
