@@ -1,7 +1,7 @@
 import { array, number, object, string, type ObjectSchema } from 'yup';
 import { defineTable } from '@/db/table';
 import { isCountryCode } from '@/utils/countries';
-import { daySchema } from '@/utils/field-schemas';
+import { countrySchema, daySchema } from '@/utils/field-schemas';
 import type { Report } from '../types/report.types';
 import { HOUSING_KINDS, TAX_TESTS, type TaxAnswers } from '../types/tax.types';
 
@@ -46,6 +46,12 @@ export const taxAnswersSchema: ObjectSchema<TaxAnswers> = object({
   residenceEnd: optionalDay,
   housing: string().oneOf(HOUSING_KINDS).nullable().defined(),
   usWork: array(
-    object({ start: daySchema.required(), end: daySchema.required(), days: count, income: count }),
+    object({
+      country: countrySchema,
+      start: daySchema.required(),
+      end: daySchema.required(),
+      days: count,
+      income: count,
+    }),
   ).required(),
 });

@@ -9,8 +9,9 @@ export type TaxTest = (typeof TAX_TESTS)[number];
 export const HOUSING_KINDS = ['purchased', 'rented', 'room', 'employer'] as const;
 export type Housing = (typeof HOUSING_KINDS)[number];
 
-/** Business done on one US visit, with the visit's dates as they stood when it was entered. */
+/** Business done between two dates of a visit to the US or one of its territories. */
 export interface UsWork extends DayRange {
+  country: CountryCode;
   days: number;
   /** Whole US dollars. */
   income: number;
