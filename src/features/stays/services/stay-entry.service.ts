@@ -41,7 +41,7 @@ export interface StayPlan {
 
 /** Whether the user may still be there: the stay ends today, or was left open and its end has not been moved. */
 export function mayBeOngoing(end: Day, today: Day, saved?: Stay): boolean {
-  return end === today || (end === saved?.end && saved.ongoing);
+  return end === today || (saved?.ongoing === true && end === saved.end);
 }
 
 /** An edited stay keeps its place among the others, unless the user now has it replace them. */
