@@ -11,7 +11,7 @@ export function CountingScreen(): ReactNode {
       <PageIntro
         art={<IconTile name="moon-outline" size={56} />}
         title="Midnight to midnight"
-        message="Only whole days abroad count toward 330. Doubt never adds a day, and never makes a visa deadline look later."
+        message="Only whole days abroad count toward 330. For a visa, even part of a day counts."
       />
       <ExampleWeek />
       <Clauses clauses={COUNTING_CLAUSES} />

@@ -47,7 +47,7 @@ export function TaxHomeScreen(): ReactNode {
     >
       <PageIntro
         art={<IconTile name="briefcase-outline" size={56} />}
-        title="When did your work move abroad?"
+        title="When did it move abroad?"
         message="Your tax home is where you mainly work. Days before it moved abroad don’t count toward 330."
       />
       <Card>

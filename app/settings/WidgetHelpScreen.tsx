@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { BackHeader, Row, RowGroup, Screen, Section, Segments } from '@/components/ui';
 import { HomeScreenArt } from '@/features/settings/components/HomeScreenArt';
-import { NumberTile } from '@/features/settings/components/NumberTile';
 import { PageIntro } from '@/features/settings/components/PageIntro';
+import { Steps } from '@/features/settings/components/Steps';
 import { WIDGET_STEPS, type Phone } from '@/features/settings/constants/widget-steps';
 
 const PHONES: readonly { value: Phone; label: string }[] = [
@@ -21,17 +21,13 @@ export function WidgetHelpScreen(): ReactNode {
         message="See your count and your next visa deadline without opening the app. Widgets come with Plus and Premium."
       />
       <Segments label="Kind of phone" options={PHONES} value={phone} onChange={setPhone} />
-      <RowGroup>
-        {WIDGET_STEPS[phone].map((step, index) => (
-          <Row key={step.title} leading={<NumberTile number={index + 1} />} {...step} />
-        ))}
-      </RowGroup>
+      <Steps steps={WIDGET_STEPS[phone]} />
       <Section
         caption="Sizes"
         footnote="Widgets update whenever Daymark records a location or you change a day, with no connection needed."
       >
         <RowGroup>
-          <Row icon="square-outline" title="Small" detail="Your country and your progress toward 330" />
+          <Row icon="square-outline" title="Small" detail="Your country and your 330-day count" />
           <Row icon="tablet-landscape-outline" title="Medium" detail="Adds your nearest visa deadline" />
           {phone === 'iphone' && (
             <Row

@@ -8,12 +8,12 @@ const CHOICES = {
   device: {
     icon: 'phone-portrait-outline',
     title: 'Phone’s clock',
-    detail: 'The time your phone showed. Best if it sets its time zone automatically.',
+    detail: 'Best if your phone sets its time zone automatically',
   },
   position: {
     icon: 'location-outline',
     title: 'Local time where you were',
-    detail: 'The time zone at each location. Best if you keep your phone on home time.',
+    detail: 'Best if you keep your phone on home time',
   },
 } as const;
 

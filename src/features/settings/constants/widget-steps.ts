@@ -1,9 +1,11 @@
+import type { Step } from '../types/page.types';
+
 export type Phone = 'iphone' | 'android';
 
-export const WIDGET_STEPS: Record<Phone, readonly { title: string; detail: string }[]> = {
+export const WIDGET_STEPS: Record<Phone, readonly Step[]> = {
   iphone: [
     { title: 'Touch and hold the Home Screen', detail: 'Press an empty spot until the icons jiggle.' },
-    { title: 'Tap Edit, then Add Widget', detail: 'On older versions of iOS, tap + in the top corner.' },
+    { title: 'Tap Edit, then Add Widget', detail: 'Before iOS 18, tap + in the corner.' },
     { title: 'Search for Daymark', detail: 'Swipe to the size you want.' },
     { title: 'Tap Add Widget', detail: 'Drag it into place, then tap Done.' },
   ],

@@ -3,6 +3,11 @@ export interface Clause {
   paragraphs: readonly string[];
 }
 
+export interface Step {
+  title: string;
+  detail: string;
+}
+
 /** Someone else's work that the app is made with. */
 export interface Notice {
   name: string;
