@@ -1,0 +1,43 @@
+import type { Ledger } from '@/features/days/types/day.types';
+import { recordOn } from '@/features/days/utils/ledger';
+import type { CountryCode } from '@/utils/countries';
+import { findPreset, PRESETS } from '../constants/presets';
+import type { Preset, RuleFields } from '../types/rule.types';
+import { areaTest, type Area } from './area';
+
+/** Returns today's recorded or presumed country, or null if it is unknown. */
+export function getCurrentCountry(ledger: Ledger): CountryCode | null {
+  const record = recordOn(ledger, ledger.today);
+  return record?.primaryCountry ?? record?.presumedIn?.[0] ?? null;
+}
+
+/** Returns the preset that `rule` was created from, unless the rule no longer covers that preset's area. */
+export function findSourcePreset(rule: Area & Pick<RuleFields, 'presetId'>): Preset | undefined {
+  const preset = findPreset(rule.presetId);
+  if (!preset || preset.fields.zone !== rule.zone) return undefined;
+  return preset.fields.countryCodes.every((code) => rule.countryCodes.includes(code)) ? preset : undefined;
+}
+
+/**
+ * Returns the stay presets that cover `country`, or its tax presets if there are none.
+ * Presets that cover the home country are excluded.
+ */
+export function findCountryPresets({ home, today }: Ledger, country: CountryCode | null): Preset[] {
+  const presets = PRESETS.filter(({ fields }) => {
+    const isInArea = areaTest(fields);
+    return isInArea(country, today) && !isInArea(home, today);
+  });
+  const stayPresets = presets.filter((preset) => preset.purpose === 'stay');
+  return stayPresets.length > 0 ? stayPresets : presets;
+}
+
+/** Returns the current country's presets that are not in `offeredIds`, provided that no rule covers it. */
+export function findPresetsToOffer(
+  ledger: Ledger,
+  rules: readonly RuleFields[],
+  offeredIds: readonly string[],
+): Preset[] {
+  const country = getCurrentCountry(ledger);
+  if (rules.some((rule) => areaTest(rule)(country, ledger.today))) return [];
+  return findCountryPresets(ledger, country).filter((preset) => !offeredIds.includes(preset.id));
+}
