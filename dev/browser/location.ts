@@ -1,4 +1,4 @@
-import { createFixOutlet } from '@/services/location/fix-outlet';
+import { createFixDispatcher } from '@/services/location/fix-dispatcher';
 import type { Location, LocationAccess } from '@/services/location/location.types';
 import { showToast } from '@/components/ui';
 import { CITIES, type CityName } from '../sample/cities';
@@ -10,6 +10,8 @@ interface PhoneState extends Omit<LocationAccess, 'level'> {
   level: LocationAccess['level'] | null;
   /** The answer to the "always" prompt, which a browser does not have. */
   acceptsAlways: boolean;
+  /** Makes `start` reject, as a refused registration does on a device. */
+  failsToStart: boolean;
   /** Where the developer panel put the phone; null for the browser's own position. */
   city: CityName | null;
 }
@@ -21,52 +23,53 @@ export const usePhoneLocation = stored<PhoneState>('location', {
   precise: true,
   servicesOn: true,
   acceptsAlways: true,
+  failsToStart: false,
   city: null,
 });
 
 type Reading = Pick<GeolocationCoordinates, 'latitude' | 'longitude' | 'accuracy'>;
 
-const APPROXIMATE_M = 3000;
-const WAIT_MS = 8000;
+const APPROXIMATE_ACCURACY_M = 3000;
+const TIMEOUT_MS = 8000;
 
-const outlet = createFixOutlet();
-let watch: number | undefined;
+const dispatcher = createFixDispatcher();
+let watchId: number | undefined;
 
 async function isBrowserAllowed(): Promise<boolean> {
   return (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted';
 }
 
-function askBrowser(): Promise<GeolocationPosition | GeolocationPositionError> {
+function getBrowserPosition(): Promise<GeolocationPosition | GeolocationPositionError> {
   // While a watch runs, the browser keeps its position up to date and answers only when that changes.
-  const maximumAge = watch === undefined ? 0 : Infinity;
+  const maximumAge = watchId === undefined ? 0 : Infinity;
   return new Promise((resolve) =>
-    navigator.geolocation.getCurrentPosition(resolve, resolve, { timeout: WAIT_MS, maximumAge }),
+    navigator.geolocation.getCurrentPosition(resolve, resolve, { timeout: TIMEOUT_MS, maximumAge }),
   );
 }
 
-async function access(): Promise<LocationAccess> {
+async function getAccess(): Promise<LocationAccess> {
   const { level, canAsk, precise, servicesOn } = usePhoneLocation.getState();
   return { level: level ?? ((await isBrowserAllowed()) ? 'always' : 'none'), canAsk, precise, servicesOn };
 }
 
-async function read(): Promise<Reading | null> {
+async function readPosition(): Promise<Reading | null> {
   const { city } = usePhoneLocation.getState();
   if (city) return { latitude: CITIES[city].lat, longitude: CITIES[city].lon, accuracy: 20 };
-  const answer = (await isBrowserAllowed()) ? await askBrowser() : null;
+  const answer = (await isBrowserAllowed()) ? await getBrowserPosition() : null;
   return answer && 'coords' in answer ? answer.coords : null;
 }
 
-async function deliver(reading: Reading | null): Promise<boolean> {
-  const { level, precise, servicesOn } = await access();
+async function dispatchReading(reading: Reading | null): Promise<boolean> {
+  const { level, precise, servicesOn } = await getAccess();
   if (!reading || level === 'none' || !servicesOn) return false;
   const timestamp = browserClock.now();
-  await outlet.send([
+  await dispatcher.dispatch([
     {
       timestamp,
       tzOffsetMin: browserClock.readZone()(timestamp),
       lat: reading.latitude,
       lon: reading.longitude,
-      accuracyM: precise ? reading.accuracy : APPROXIMATE_M,
+      accuracyM: precise ? reading.accuracy : APPROXIMATE_ACCURACY_M,
       // With no speed, a position between two quick moves would be judged as flown over.
       speed: 0,
     },
@@ -75,22 +78,22 @@ async function deliver(reading: Reading | null): Promise<boolean> {
 }
 
 function stopWatching(): void {
-  if (watch !== undefined) navigator.geolocation.clearWatch(watch);
-  watch = undefined;
+  if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
+  watchId = undefined;
 }
 
 export const browserLocation: Location = {
-  onFixes: outlet.connect,
-  access,
-  async request(grant) {
-    const { level, canAsk } = await access();
+  onFixes: dispatcher.setHandler,
+  getAccess,
+  async requestAccess(grant) {
+    const { level, canAsk } = await getAccess();
     const { acceptsAlways, city } = usePhoneLocation.getState();
     if (!canAsk || level === 'always' || level === grant) return;
     if (grant === 'always') {
       if (acceptsAlways) usePhoneLocation.setState({ level: grant });
       return;
     }
-    const answer = city ? null : await askBrowser();
+    const answer = city ? null : await getBrowserPosition();
     const refused = answer && 'code' in answer && answer.code === answer.PERMISSION_DENIED;
     usePhoneLocation.setState(refused ? { level: 'none', canAsk: false } : { level: grant });
   },
@@ -98,21 +101,22 @@ export const browserLocation: Location = {
     showToast('In a browser, the location switch is in the developer panel.');
   },
   async start() {
-    outlet.open();
-    const watching = (await access()).level === 'always' && (await isBrowserAllowed());
+    dispatcher.enable();
+    if (usePhoneLocation.getState().failsToStart) throw new Error('start failed: failsToStart is true.');
+    const watching = (await getAccess()).level === 'always' && (await isBrowserAllowed());
     stopWatching();
     if (!watching) return;
-    watch = navigator.geolocation.watchPosition(({ coords }) => {
-      if (!usePhoneLocation.getState().city) void deliver(coords);
+    watchId = navigator.geolocation.watchPosition(({ coords }) => {
+      if (!usePhoneLocation.getState().city) void dispatchReading(coords);
     });
   },
-  sample: async () =>
-    outlet.isOpen() &&
-    read()
-      .then(deliver)
+  samplePosition: async () =>
+    dispatcher.isEnabled() &&
+    readPosition()
+      .then(dispatchReading)
       .catch(() => false),
   async stop() {
     stopWatching();
-    await outlet.close();
+    await dispatcher.disable();
   },
 };

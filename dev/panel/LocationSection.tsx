@@ -16,23 +16,23 @@ const PERMISSIONS = [
   { label: 'Always', level: 'always', canAsk: true },
 ] as const;
 
-const METRES_FLOWN_AN_HOUR = 800_000;
+const FLIGHT_METRES_PER_HOUR = 800_000;
 
 export function LocationSection(): ReactNode {
   const { resume } = useRuntime();
   const { access } = useTracking();
-  const { city, precise, servicesOn } = usePhoneLocation();
+  const { city, precise, servicesOn, failsToStart } = usePhoneLocation();
 
-  /** As on coming back from the system's settings. */
-  function change(changes: Partial<ReturnType<typeof usePhoneLocation.getState>>): void {
+  /** Applies `changes` and resumes, like a return from the OS settings. */
+  function updateDevice(changes: Partial<ReturnType<typeof usePhoneLocation.getState>>): void {
     usePhoneLocation.setState(changes);
     void resume();
   }
 
   function moveTo(next: CityName): void {
-    const hours = city ? Math.ceil(distanceM(CITIES[city], CITIES[next]) / METRES_FLOWN_AN_HOUR) : 0;
+    const hours = city ? Math.ceil(distanceM(CITIES[city], CITIES[next]) / FLIGHT_METRES_PER_HOUR) : 0;
     useClockShift.setState(({ shiftMs }) => ({ shiftMs: shiftMs + hours * HOUR_MS }));
-    change({ city: next });
+    updateDevice({ city: next });
   }
 
   return (
@@ -44,20 +44,26 @@ export function LocationSection(): ReactNode {
               key={label}
               label={label}
               selected={access.level === level && (level !== 'none' || access.canAsk === canAsk)}
-              onPress={() => change({ level, canAsk })}
+              onPress={() => updateDevice({ level, canAsk })}
             />
           ))}
           <Chip
             role="checkbox"
             label="Precise location"
             selected={precise}
-            onPress={() => change({ precise: !precise })}
+            onPress={() => updateDevice({ precise: !precise })}
           />
           <Chip
             role="checkbox"
             label="Location services"
             selected={servicesOn}
-            onPress={() => change({ servicesOn: !servicesOn })}
+            onPress={() => updateDevice({ servicesOn: !servicesOn })}
+          />
+          <Chip
+            role="checkbox"
+            label="Fail to start"
+            selected={failsToStart}
+            onPress={() => updateDevice({ failsToStart: !failsToStart })}
           />
         </Inline>
       </Section>
@@ -67,7 +73,7 @@ export function LocationSection(): ReactNode {
         footnote="Going from city to city advances the clock by the flight, so that the fix is no stray."
       >
         <ScrollView horizontal contentContainerStyle={{ gap: 8 }}>
-          <Chip label="This browser" selected={city === null} onPress={() => change({ city: null })} />
+          <Chip label="This browser" selected={city === null} onPress={() => updateDevice({ city: null })} />
           {(Object.keys(CITIES) as CityName[]).map((name) => (
             <Chip
               key={name}

@@ -1,34 +1,34 @@
-import { createFixOutlet } from '@/services/location/fix-outlet';
+import { createFixDispatcher } from '@/services/location/fix-dispatcher';
 
 /**
- * Starts with no access and no position. `status` is what the system reports, `answers` the prompts that the
- * user accepts, and `mode` what is being captured, null when nothing is. `emit` sends a fix while that lasts.
+ * Starts with no permission and no position. `status` is the reported access, `answers` lists the grants that
+ * the user accepts, and `mode` is the active capture mode or null. `emit` dispatches a fix while `mode` is set.
  */
 export function fakeLocation(clock) {
-  const outlet = createFixOutlet();
+  const dispatcher = createFixDispatcher();
   const location = {
     status: { level: 'none', canAsk: true, precise: true, servicesOn: true },
     answers: ['while-using', 'always'],
     position: null,
     mode: null,
-    onFixes: outlet.connect,
-    access: async () => ({ ...location.status }),
-    async request(grant) {
+    onFixes: dispatcher.setHandler,
+    getAccess: async () => ({ ...location.status }),
+    async requestAccess(grant) {
       if (location.answers.includes(grant)) location.status.level = grant;
     },
     openServicesSettings: async () => undefined,
     async start(mode) {
-      outlet.open();
+      dispatcher.enable();
       location.mode = mode;
     },
     async stop() {
       location.mode = null;
-      await outlet.close();
+      await dispatcher.disable();
     },
     async emit({ timestamp = clock.now(), lat, lon, accuracy = 20 }) {
-      if (location.mode) await outlet.send([{ timestamp, lat, lon, accuracyM: accuracy }]);
+      if (location.mode) await dispatcher.dispatch([{ timestamp, lat, lon, accuracyM: accuracy }]);
     },
-    async sample() {
+    async samplePosition() {
       if (location.position) await location.emit(location.position);
       return location.position !== null;
     },

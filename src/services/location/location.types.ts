@@ -3,33 +3,34 @@ import type { Fix } from './fix.types';
 
 export type CaptureMode = 'low' | 'precise';
 export type AccessGrant = 'while-using' | 'always';
+export type FixHandler = (fixes: Fix[]) => Promise<void>;
 
-/** What the system lets the app know about its position. */
+/** The app's location permission, as the OS reports it. */
 export interface LocationAccess {
   level: 'none' | AccessGrant;
-  /** Whether the system says that it would prompt for the next level. */
+  /** Whether the OS reports that it would prompt for the next level. */
   canAsk: boolean;
-  /** False when the user shares only an approximate position. */
+  /** False when the user grants only approximate location. */
   precise: boolean;
-  /** The switch for the whole phone. */
+  /** The device-wide location switch. */
   servicesOn: boolean;
 }
 
-/** A fix up to this old says where the phone is now, so the phone's present time zone applies to it. */
+/** Maximum age at which a fix is still the device's current position, so the device's time zone applies to it. */
 export const FRESH_FIX_MS = 10 * MINUTE_MS;
 
 export interface Location {
-  /** Names what receives every fix, in the foreground or the background. Called once, as the app loads. */
-  onFixes(receive: (fixes: Fix[]) => Promise<void>): void;
-  access(): Promise<LocationAccess>;
-  /** Shows the system's prompt, if it still will, and waits for the answer. */
-  request(grant: AccessGrant): Promise<void>;
-  /** Goes as near to the phone's location switch as the system lets an app go. */
+  /** Sets the handler for every fix, foreground or background. Called once, while the bundle loads. */
+  onFixes(handler: FixHandler): void;
+  getAccess(): Promise<LocationAccess>;
+  /** Shows the OS permission prompt, if the OS still allows it, and resolves after the answer. */
+  requestAccess(grant: AccessGrant): Promise<void>;
+  /** Opens the settings page closest to the device-wide location switch. */
   openServicesSettings(): Promise<void>;
-  /** Captures as much as the present access allows. Calling it again renews the registration. */
+  /** Starts as much capture as the current permission allows. Calling it again renews the registrations. */
   start(mode: CaptureMode): Promise<void>;
-  /** Hands the present position to the receiver, and gives whether one came in time. Never rejects. */
-  sample(): Promise<boolean>;
-  /** Once this resolves, nothing is being received, and nothing will be until the next `start`. */
+  /** Passes the current position to the handler. Resolves to false on a timeout or an error; never rejects. */
+  samplePosition(): Promise<boolean>;
+  /** After this resolves, the handler is not running and is not called until the next `start`. */
   stop(): Promise<void>;
 }

@@ -9,8 +9,8 @@ import {
 import { Platform } from 'react-native';
 import type { Location } from './location.types';
 
-export const phoneAccess: Pick<Location, 'access' | 'request' | 'openServicesSettings'> = {
-  async access() {
+export const phoneAccess: Pick<Location, 'getAccess' | 'requestAccess' | 'openServicesSettings'> = {
+  async getAccess() {
     const [foreground, background, servicesOn] = await Promise.all([
       getForegroundPermissionsAsync(),
       getBackgroundPermissionsAsync(),
@@ -21,7 +21,7 @@ export const phoneAccess: Pick<Location, 'access' | 'request' | 'openServicesSet
     const level = background.granted ? 'always' : 'while-using';
     return { level, canAsk: background.canAskAgain, precise, servicesOn };
   },
-  async request(grant) {
+  async requestAccess(grant) {
     await (grant === 'always' ? requestBackgroundPermissionsAsync() : requestForegroundPermissionsAsync());
   },
   openServicesSettings: () =>

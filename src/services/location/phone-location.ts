@@ -13,111 +13,113 @@ import { MINUTE_MS } from '@/utils/day';
 import { createQueue } from '@/utils/queue';
 import type { Clock } from '../clock/clock.types';
 import { phoneClock } from '../clock/phone-clock';
-import { createFixOutlet } from './fix-outlet';
+import { createFixDispatcher } from './fix-dispatcher';
 import type { Location } from './location.types';
 import { phoneAccess } from './phone-access';
-import { isEcho, nextFence, toFixes } from './readings';
-import { register, renew, TASKS, unregister } from './registrations';
+import { getNextGeofence, isDuplicate, toFixes } from './readings';
+import { registerTasks, renewUpdates, TASK_NAMES, unregisterTasks } from './registrations';
 
-/** iOS gives a woken app about ten seconds, and Android fifteen. */
-const SAMPLE_WAIT_MS = 8000;
+/** Below the time limit of a background task: about 10 seconds on iOS and 15 on Android. */
+const SAMPLE_TIMEOUT_MS = 8000;
 
-/** With an error, a task's data is null on iOS and empty on Android. */
-type TaskData<Data> = Partial<Data> | null;
+/** An error event has null data on iOS and empty data on Android. */
+type UpdatesData = { locations?: LocationObject[] } | null;
+type GeofenceData = { eventType?: GeofencingEventType; region?: LocationRegion } | null;
 
 export function createPhoneLocation(clock: Clock): Location {
-  const outlet = createFixOutlet();
-  /** Changes of registration take turns, so that none can undo a later `stop`. */
-  const inTurn = createQueue();
-  let latest: LocationObject | null = null;
-  let fence: LocationRegion | null = null;
+  const dispatcher = createFixDispatcher();
+  /** Serializes registration changes, so that none can undo a later `stop`. */
+  const enqueue = createQueue();
+  let lastReading: LocationObject | null = null;
+  let geofence: LocationRegion | null = null;
 
-  /** Upkeep is refused once permission is revoked. The next wake tries again, and Home tells the user. */
-  const upkeep = (job: () => Promise<void>): Promise<void> => inTurn(job).catch(() => undefined);
-
-  async function moveFence(): Promise<void> {
-    const next = latest && nextFence(fence, latest, clock.now());
-    if (!next || !(await isTaskRegisteredAsync(TASKS.updates))) return;
-    await startGeofencingAsync(TASKS.fence, [next]);
-    fence = next;
+  /** Registration throws after the permission is revoked. The next event retries it, and Home reports the cause. */
+  function enqueueIgnoringErrors(job: () => Promise<void>): Promise<void> {
+    return enqueue(job).catch(() => undefined);
   }
 
-  async function deliver(readings: readonly LocationObject[]): Promise<void> {
-    if (!outlet.isOpen()) return;
-    const news = readings.filter((reading) => {
-      if (latest && isEcho(latest, reading)) return false;
-      latest = reading;
+  async function updateGeofence(): Promise<void> {
+    const nextGeofence = lastReading && getNextGeofence(geofence, lastReading, clock.now());
+    if (!nextGeofence || !(await isTaskRegisteredAsync(TASK_NAMES.updates))) return;
+    await startGeofencingAsync(TASK_NAMES.geofence, [nextGeofence]);
+    geofence = nextGeofence;
+  }
+
+  async function handleReadings(readings: readonly LocationObject[]): Promise<void> {
+    if (!dispatcher.isEnabled()) return;
+    const newReadings: LocationObject[] = [];
+    for (const reading of readings) {
+      if (lastReading && isDuplicate(lastReading, reading)) continue;
+      newReadings.push(reading);
+      lastReading = reading;
+    }
+    if (newReadings.length === 0) return;
+    // The geofence does not wait for the recount: if the OS ends the task first, it must still wake the app.
+    await Promise.all([
+      dispatcher.dispatch(toFixes(newReadings, clock)),
+      enqueueIgnoringErrors(updateGeofence),
+    ]);
+  }
+
+  async function readPosition(): Promise<LocationObject> {
+    // A geofence exit implies a recent cached fix, and iOS may not run a new request in the background.
+    return (
+      (await getLastKnownPositionAsync({ maxAge: MINUTE_MS })) ??
+      getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false })
+    );
+  }
+
+  /** A reading that arrives after the timeout is still dispatched. */
+  async function samplePosition(): Promise<boolean> {
+    if (!dispatcher.isEnabled()) return false;
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const timeout = new Promise<boolean>((resolve) => {
+      timer = setTimeout(() => resolve(false), SAMPLE_TIMEOUT_MS);
+    });
+    const sample = readPosition().then(async (reading) => {
+      // The timeout covers only the OS request. Ending a task during the write could lose the fix.
+      clearTimeout(timer);
+      await handleReadings([reading]);
       return true;
     });
-    if (news.length === 0) return;
-    try {
-      await outlet.send(toFixes(news, clock));
-    } catch (error) {
-      // What was not saved must not silence the readings that repeat it.
-      latest = null;
-      throw error;
-    }
-    await upkeep(moveFence);
+    return Promise.race([sample.catch(() => false), timeout]).finally(() => clearTimeout(timer));
   }
 
-  async function takeReading(): Promise<boolean> {
-    // Leaving a fence means that the system has just found the phone, and iOS may not look again in the background.
-    const reading =
-      (await getLastKnownPositionAsync({ maxAge: MINUTE_MS })) ??
-      (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false }));
-    await deliver([reading]);
-    return true;
-  }
-
-  /** A reading that outlasts the wait is still delivered when it comes. */
-  async function sample(): Promise<boolean> {
-    if (!outlet.isOpen()) return false;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const waited = new Promise<boolean>((resolve) => {
-      timer = setTimeout(() => resolve(false), SAMPLE_WAIT_MS);
-    });
-    return Promise.race([takeReading().catch(() => false), waited]).finally(() => clearTimeout(timer));
-  }
-
-  async function wake(): Promise<boolean> {
-    const [found] = await Promise.all([sample(), upkeep(renew)]);
-    return found;
+  async function sampleAndRenew(): Promise<boolean> {
+    const [hasFix] = await Promise.all([samplePosition(), enqueueIgnoringErrors(renewUpdates)]);
+    return hasFix;
   }
 
   return {
     ...phoneAccess,
-    sample,
-    onFixes(receive) {
-      outlet.connect(receive);
-      defineTask<TaskData<{ locations: LocationObject[] }>>(TASKS.updates, ({ data }) =>
-        deliver(data?.locations ?? []),
-      );
-      defineTask<TaskData<{ eventType: GeofencingEventType; region: LocationRegion }>>(
-        TASKS.fence,
-        async ({ data }) => {
-          if (data?.eventType !== GeofencingEventType.Exit) return;
-          fence ??= data.region ?? null;
-          await wake();
-        },
-      );
-      defineTask(TASKS.periodic, async () =>
-        (await wake()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
+    samplePosition,
+    onFixes(handler) {
+      dispatcher.setHandler(handler);
+      defineTask<UpdatesData>(TASK_NAMES.updates, ({ data }) => handleReadings(data?.locations ?? []));
+      defineTask<GeofenceData>(TASK_NAMES.geofence, async ({ data }) => {
+        if (data?.eventType !== GeofencingEventType.Exit) return;
+        geofence ??= data.region ?? null;
+        await sampleAndRenew();
+      });
+      defineTask(TASK_NAMES.periodic, async () =>
+        (await sampleAndRenew()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
       );
     },
     start(mode) {
-      outlet.open();
-      return inTurn(async () => {
-        // Android drops its fences when location is switched off, so the next reading sets a new one.
-        latest = fence = null;
-        const { level, servicesOn } = await phoneAccess.access();
-        // iOS would go on in the background, which is not what "while using" allows.
-        if (level === 'while-using') await unregister();
-        // With no access, registrations are left in place, so that they work again as soon as it is back.
-        else if (level === 'always' && servicesOn) await register(mode);
+      dispatcher.enable();
+      return enqueue(async () => {
+        // Android removes geofences when location is switched off, so the next reading must register a new one.
+        lastReading = null;
+        geofence = null;
+        const { level, servicesOn } = await phoneAccess.getAccess();
+        // iOS would keep delivering updates in the background, which the user declined.
+        if (level === 'while-using') await unregisterTasks();
+        // At level 'none' the registrations stay, so that they resume as soon as the permission is granted again.
+        if (level === 'always' && servicesOn) await registerTasks(mode);
       });
     },
     async stop() {
-      await Promise.all([outlet.close(), inTurn(unregister)]);
+      await Promise.all([dispatcher.disable(), enqueue(unregisterTasks)]);
     },
   };
 }

@@ -5,27 +5,28 @@ import type { Clock } from '../clock/clock.types';
 import type { Fix } from './fix.types';
 import { FRESH_FIX_MS } from './location.types';
 
-const ECHO_MS = 5 * MINUTE_MS;
-const ECHO_M = 200;
-const FENCE_M = 500;
+/** Divides every UTC offset, so no interval spans a local midnight and a date's first reading is always kept. */
+const DUPLICATE_INTERVAL_MS = 5 * MINUTE_MS;
+const DUPLICATE_DISTANCE_M = 100;
+const GEOFENCE_RADIUS_M = 500;
 
 function isFresh({ timestamp }: LocationObject, now: number): boolean {
   return now - timestamp <= FRESH_FIX_MS;
 }
 
-/** Android reports what it does not know as 0, and iOS as a negative number. */
+/** Android reports an unknown value as 0, and iOS as a negative number. Both become null. */
 export function toFixes(readings: readonly LocationObject[], clock: Clock): Fix[] {
   const now = clock.now();
-  const offsetAt = clock.readZone();
+  const getOffset = clock.readZone();
   return readings.map((reading) => {
     const { latitude, longitude, accuracy, speed, altitude, altitudeAccuracy } = reading.coords;
     return {
       timestamp: reading.timestamp,
       lat: latitude,
       lon: longitude,
-      // A late one may be from before a flight, so it is left to take the zone at its position.
-      tzOffsetMin: isFresh(reading, now) ? offsetAt(reading.timestamp) : null,
-      // A negative accuracy voids the position itself, and is passed on for the intake to refuse.
+      // A late reading may predate a time zone change. With null, the intake uses the zone at its position.
+      tzOffsetMin: isFresh(reading, now) ? getOffset(reading.timestamp) : null,
+      // A negative accuracy marks the coordinate as invalid, so it is passed on for the intake to reject.
       accuracyM: accuracy || null,
       speed: (speed ?? 0) > 0 ? speed : null,
       altitude: (altitudeAccuracy ?? 0) < 0 ? null : altitude || null,
@@ -33,31 +34,35 @@ export function toFixes(readings: readonly LocationObject[], clock: Clock): Fix[
   });
 }
 
-/** Whether a reading only repeats the one before it. With no distance filter, iOS can send one every second. */
-export function isEcho(before: LocationObject, reading: LocationObject): boolean {
-  const elapsed = reading.timestamp - before.timestamp;
-  const accuracyBefore = before.coords.accuracy ?? 0;
+function getIntervalIndex({ timestamp }: LocationObject): number {
+  return Math.floor(timestamp / DUPLICATE_INTERVAL_MS);
+}
+
+/** Whether `reading` adds nothing to `previous`. Without a distance filter, iOS can deliver one per second. */
+export function isDuplicate(previous: LocationObject, reading: LocationObject): boolean {
+  const previousAccuracy = previous.coords.accuracy ?? 0;
   return (
-    elapsed >= 0 &&
-    elapsed < ECHO_MS &&
-    accuracyBefore >= 0 &&
-    (reading.coords.accuracy ?? 0) >= accuracyBefore / 2 &&
-    getDistance(before.coords, reading.coords) < ECHO_M
+    reading.timestamp >= previous.timestamp &&
+    getIntervalIndex(reading) === getIntervalIndex(previous) &&
+    previousAccuracy >= 0 &&
+    (reading.coords.accuracy ?? 0) >= previousAccuracy / 2 &&
+    getDistance(previous.coords, reading.coords) < DUPLICATE_DISTANCE_M
   );
 }
 
 /**
- * The fence to set after a reading, or null to leave things as they are. A new fence reports at once
- * whether the phone is outside it, so setting one again around the same place could loop.
+ * Returns the geofence to register after `reading`, or null to keep `geofence`. Registration triggers an
+ * initial state event, so registering the same region again could loop.
  */
-export function nextFence(
-  fence: LocationRegion | null,
+export function getNextGeofence(
+  geofence: LocationRegion | null,
   reading: LocationObject,
   now: number,
 ): LocationRegion | null {
   const { latitude, longitude } = reading.coords;
   const accuracy = reading.coords.accuracy ?? 0;
-  if (!isFresh(reading, now) || accuracy < 0) return null;
-  if (fence && getDistance(fence, reading.coords) <= fence.radius / 2) return null;
-  return { identifier: 'here', latitude, longitude, radius: FENCE_M + accuracy, notifyOnEnter: false };
+  if (!isFresh(reading, now) || accuracy < 0 || (latitude === 0 && longitude === 0)) return null;
+  if (geofence && getDistance(geofence, reading.coords) <= geofence.radius / 2) return null;
+  const radius = GEOFENCE_RADIUS_M + accuracy;
+  return { identifier: 'current-position', latitude, longitude, radius, notifyOnEnter: false };
 }

@@ -5,45 +5,49 @@ import { Platform } from 'react-native';
 import { MINUTE_MS } from '@/utils/day';
 import type { CaptureMode } from './location.types';
 
-/** The system keeps these names across app updates, and drops a registration whose name is no longer defined. */
-export const TASKS = { updates: 'daymark.updates', fence: 'daymark.fence', periodic: 'daymark.periodic' };
+/** Do not rename: registrations persist across app updates, and one with an undefined name is unregistered. */
+export const TASK_NAMES = {
+  updates: 'daymark.updates',
+  geofence: 'daymark.geofence',
+  periodic: 'daymark.periodic',
+};
 
-const PERIOD_MINUTES = 60;
+const PERIODIC_INTERVAL_MINUTES = 60;
 
-/** Nothing is deferred, because the library's buffer dies with the process. */
-function updateOptions(): Record<CaptureMode, LocationTaskOptions> {
+/** Deferred updates are not used, because expo-location buffers them in memory and loses them with the process. */
+function getUpdateOptions(): Record<CaptureMode, LocationTaskOptions> {
   if (Platform.OS === 'android') {
     return {
       low: { accuracy: Accuracy.Balanced, distanceInterval: 0, timeInterval: 30 * MINUTE_MS },
       precise: { accuracy: Accuracy.High, distanceInterval: 0, timeInterval: 10 * MINUTE_MS },
     };
   }
-  // Once iOS has paused updates, it does not start them again by itself.
-  const unpaused = { pausesUpdatesAutomatically: false };
+  // iOS does not resume updates that it paused automatically.
+  const common = { pausesUpdatesAutomatically: false };
   return {
-    low: { ...unpaused, accuracy: Accuracy.Low, distanceInterval: 500 },
-    precise: { ...unpaused, accuracy: Accuracy.Balanced, showsBackgroundLocationIndicator: true },
+    low: { ...common, accuracy: Accuracy.Low, distanceInterval: 500 },
+    precise: { ...common, accuracy: Accuracy.Balanced, showsBackgroundLocationIndicator: true },
   };
 }
 
-export async function register(mode: CaptureMode): Promise<void> {
-  await startLocationUpdatesAsync(TASKS.updates, updateOptions()[mode]);
-  await registerTaskAsync(TASKS.periodic, { minimumInterval: PERIOD_MINUTES });
+export async function registerTasks(mode: CaptureMode): Promise<void> {
+  await startLocationUpdatesAsync(TASK_NAMES.updates, getUpdateOptions()[mode]);
+  await registerTaskAsync(TASK_NAMES.periodic, { minimumInterval: PERIODIC_INTERVAL_MINUTES });
 }
 
 /**
- * Asks again for the updates that are registered. When Android restarts the process, the library loses
- * their interval, and asks for nothing at all if location is switched off at that moment.
+ * Requests the registered location updates again. After an Android process restart, expo-location drops
+ * `timeInterval`, and requests no updates at all if location services are off at that moment.
  */
-export async function renew(): Promise<void> {
-  const saved = await getTaskOptionsAsync<LocationTaskOptions | null>(TASKS.updates);
-  const options = Object.values(updateOptions()).find(({ accuracy }) => accuracy === saved?.accuracy);
-  if (options) await startLocationUpdatesAsync(TASKS.updates, options);
+export async function renewUpdates(): Promise<void> {
+  const registered = await getTaskOptionsAsync<LocationTaskOptions | null>(TASK_NAMES.updates);
+  const options = Object.values(getUpdateOptions()).find(({ accuracy }) => accuracy === registered?.accuracy);
+  if (options) await startLocationUpdatesAsync(TASK_NAMES.updates, options);
 }
 
-/** Goes through the task manager, since Android's `stopGeofencingAsync` throws once permission is revoked. */
-export async function unregister(): Promise<void> {
-  for (const name of Object.values(TASKS)) {
-    if (await isTaskRegisteredAsync(name)) await unregisterTaskAsync(name);
+/** Uses the task manager, because Android's `stopGeofencingAsync` throws after the permission is revoked. */
+export async function unregisterTasks(): Promise<void> {
+  for (const taskName of Object.values(TASK_NAMES)) {
+    if (await isTaskRegisteredAsync(taskName)) await unregisterTaskAsync(taskName);
   }
 }

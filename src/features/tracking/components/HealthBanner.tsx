@@ -3,42 +3,42 @@ import { Banner, Button, showToast, useAction } from '@/components/ui';
 import { useServices } from '@/providers/services.context';
 import { useTracking, useTrackingService } from '../hooks/use-tracking';
 import { DisclosureSheet } from '../modals/DisclosureSheet';
-import { describeTrouble, type Remedy } from '../utils/describe-health';
+import { describeHealthIssue, type RecoveryAction } from '../utils/describe-health';
 
-/** What keeps capture from working, with the action that mends it. Children are further buttons. */
+/** Shows the current health issue and its recovery action. `children` are additional buttons. */
 export function HealthBanner({ children }: { children?: ReactNode }): ReactNode {
   const { clock, device, location } = useServices();
   const tracking = useTrackingService();
-  const trouble = describeTrouble(useTracking(), clock);
-  const [disclosing, setDisclosing] = useState(false);
+  const issue = describeHealthIssue(useTracking(), clock);
+  const [isDisclosureOpen, setIsDisclosureOpen] = useState(false);
 
-  const remedies: Record<Remedy, () => Promise<void>> = {
+  const handlers: Record<RecoveryAction, () => Promise<void>> = {
     'turn-on': () => tracking.setOn(true),
-    prompt: async () => setDisclosing(true),
+    prompt: async () => setIsDisclosureOpen(true),
     'app-settings': () => device.openSystemSettings(),
     'services-settings': () => location.openServicesSettings(),
     retry: async () => {
-      const found = await tracking.restart();
-      if (!found) showToast('No location yet. Try again outdoors, or with Wi-Fi on.');
+      const hasFix = await tracking.restart();
+      if (!hasFix) showToast('No location yet. Try again outdoors, or with Wi-Fi on.');
     },
   };
-  const mend = useAction((remedy: Remedy) => remedies[remedy](), 'That didn’t work. Try again.');
+  const recover = useAction((action: RecoveryAction) => handlers[action](), 'That didn’t work. Try again.');
 
   return (
     <>
-      {trouble && (
-        <Banner tone={trouble.tone} icon={trouble.icon} title={trouble.title} message={trouble.message}>
+      {issue && (
+        <Banner tone={issue.tone} icon={issue.icon} title={issue.title} message={issue.message}>
           <Button
-            label={trouble.action}
+            label={issue.actionLabel}
             variant="secondary"
             grow
-            busy={mend.busy}
-            onPress={() => mend.run(trouble.remedy)}
+            busy={recover.busy}
+            onPress={() => recover.run(issue.action)}
           />
           {children}
         </Banner>
       )}
-      {disclosing && <DisclosureSheet onClose={() => setDisclosing(false)} />}
+      {isDisclosureOpen && <DisclosureSheet onClose={() => setIsDisclosureOpen(false)} />}
     </>
   );
 }

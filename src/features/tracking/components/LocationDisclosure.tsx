@@ -7,20 +7,16 @@ export function LocationDisclosure(): ReactNode {
   return (
     <>
       <Text variant="prose">
-        Daymark collects location data to build your travel timeline and count your tax and visa days, even
-        when the app is closed or not in use.
+        Daymark collects location data to build your timeline and count your tax and visa days, even when the
+        app is closed or not in use.
       </Text>
       <RowGroup>
         <Row
           icon="lock-closed-outline"
           title="It stays on this phone"
-          detail="No account, no server, no cloud backup"
+          detail="No account, server or cloud copy"
         />
-        <Row
-          icon="toggle-outline"
-          title="You’re in control"
-          detail="Pause tracking or delete it all at any time"
-        />
+        <Row icon="toggle-outline" title="You’re in control" detail="Pause or delete it at any time" />
       </RowGroup>
     </>
   );
@@ -32,7 +28,7 @@ interface ConsentProps {
   onDecline: () => void;
 }
 
-/** Google asks for a plain yes or no before its prompt. Apple asks for one neutral button, leaving the no to its prompt. */
+/** Google Play requires accept and decline buttons before the OS prompt. Apple requires one neutral button. */
 export function ConsentButtons({ busy, onAgree, onDecline }: ConsentProps): ReactNode {
   if (Platform.OS === 'ios') return <Button label="Continue" busy={busy} onPress={() => onAgree()} />;
   return (

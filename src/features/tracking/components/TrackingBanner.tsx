@@ -6,12 +6,13 @@ import { useTracking, useTrackingService } from '../hooks/use-tracking';
 import { SILENT_DAYS } from '../utils/health';
 import { HealthBanner } from './HealthBanner';
 
-/** Asks for notifications at the moment when they make sense: once the user has got tracking going. */
+/** Requests the notification permission in context, after the user has granted background location. */
 function ReminderOffer(): ReactNode {
-  const { health, asked, notifications } = useTracking();
-  const wanted = useSetting('silenceReminder');
-  const answer = useAction(useTrackingService().setReminder);
-  if (health !== 'working' || asked === null || !wanted || notifications !== 'undetermined') return null;
+  const { health, lastRequestedGrant, notificationPermission } = useTracking();
+  const isReminderOn = useSetting('silenceReminder');
+  const setReminder = useAction(useTrackingService().setReminder);
+  if (health !== 'working' || lastRequestedGrant === null) return null;
+  if (!isReminderOn || notificationPermission !== 'undetermined') return null;
   return (
     <Banner
       tone="success"
@@ -23,14 +24,14 @@ function ReminderOffer(): ReactNode {
         icon="notifications-outline"
         variant="secondary"
         grow
-        onPress={() => answer.run(true)}
+        onPress={() => setReminder.run(true)}
       />
-      <Button label="No thanks" variant="secondary" grow onPress={() => answer.run(false)} />
+      <Button label="No thanks" variant="secondary" grow onPress={() => setReminder.run(false)} />
     </Banner>
   );
 }
 
-/** Home's word on capture. It says nothing while all is well. */
+/** The tracking banners on Home. */
 export function TrackingBanner(): ReactNode {
   const navigation = useNavigation();
   const { health } = useTracking();

@@ -7,7 +7,7 @@ import type { Clock } from '@/services/clock/clock.types';
 import { useTheme } from '@/theme/use-theme';
 import { useTracking, useTrackingService } from '../hooks/use-tracking';
 import type { TrackingState } from '../types/tracking.types';
-import { describeMoment } from '../utils/describe-health';
+import { formatInstant } from '../utils/describe-health';
 import { SILENT_DAYS } from '../utils/health';
 import { HealthBanner } from './HealthBanner';
 
@@ -23,7 +23,7 @@ const MODE_NOTES: Record<AccuracyMode, string> = {
 
 function describeCapture({ health, access, lastFixAt }: TrackingState, clock: Clock): string {
   if (health === 'off') return 'Off. No location is recorded.';
-  if (lastFixAt !== null) return `Last location ${describeMoment(lastFixAt, clock)}`;
+  if (lastFixAt !== null) return `Last location ${formatInstant(lastFixAt, clock)}`;
   return access.level === 'none' ? 'Needs your location' : 'Waiting for a location';
 }
 
@@ -35,8 +35,8 @@ export function TrackingSettings(): ReactNode {
   const state = useTracking();
   const trackingOn = useSetting('trackingOn');
   const mode = useSetting('accuracyMode');
-  const reminderWanted = useSetting('silenceReminder');
-  const isBlocked = state.notifications === 'denied';
+  const isReminderOn = useSetting('silenceReminder');
+  const isBlocked = state.notificationPermission === 'denied';
 
   const save = useAction(useSettingsService().update);
   const setOn = useAction(tracking.setOn);
@@ -78,7 +78,7 @@ export function TrackingSettings(): ReactNode {
                 ? 'Needs notifications, which are off in your phone’s settings'
                 : `After ${SILENT_DAYS} days with no location`
             }
-            checked={reminderWanted && state.notifications === 'granted'}
+            checked={isReminderOn && state.notificationPermission === 'granted'}
             onChange={setReminder.run}
           />
         )}

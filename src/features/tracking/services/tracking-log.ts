@@ -5,19 +5,22 @@ import type { Sql } from '@/services/sqlite/sqlite.types';
 import type { TrackingState } from '../types/tracking.types';
 import { SILENCE_MS } from '../utils/health';
 
-/** When capture first had access since it was last turned on. Silence is not counted from before it. */
+/** The time at which capture first had permission after it was enabled. Silence is measured from no earlier. */
 export const startedAtState = defineLocalState<number | null>('trackingStartedAt', null);
-export const askedState = defineLocalState<AccessGrant | null>('locationAsked', null);
+export const lastRequestedGrantState = defineLocalState<AccessGrant | null>('lastRequestedGrant', null);
 
-export async function readLog(sql: Sql): Promise<Pick<TrackingState, 'asked' | 'lastFixAt' | 'quietSince'>> {
-  const asked = await askedState.read(sql);
+type TrackingLog = Pick<TrackingState, 'lastRequestedGrant' | 'lastFixAt' | 'silentSince'>;
+
+export async function readTrackingLog(sql: Sql): Promise<TrackingLog> {
+  const lastRequestedGrant = await lastRequestedGrantState.read(sql);
   const startedAt = await startedAtState.read(sql);
-  if (startedAt === null) return { asked, lastFixAt: null, quietSince: null };
-  // The lower bound keeps the search out of years of imported points.
-  const [last] = await pointsTable.select(
+  if (startedAt === null) return { lastRequestedGrant, lastFixAt: null, silentSince: null };
+  // The lower bound on timestamp avoids scanning years of imported points.
+  const [lastPoint] = await pointsTable.select(
     sql,
     `WHERE timestamp > ? AND source = 'background' ORDER BY timestamp DESC LIMIT 1`,
     [startedAt - SILENCE_MS],
   );
-  return { asked, lastFixAt: last?.timestamp ?? null, quietSince: Math.max(startedAt, last?.timestamp ?? 0) };
+  const lastFixAt = lastPoint?.timestamp ?? null;
+  return { lastRequestedGrant, lastFixAt, silentSince: Math.max(startedAt, lastFixAt ?? 0) };
 }

@@ -5,124 +5,133 @@ import type { AccessGrant, CaptureMode, LocationAccess } from '@/services/locati
 import type { Services } from '@/services/services.types';
 import { coalesce, createQueue } from '@/utils/queue';
 import type { TrackingState } from '../types/tracking.types';
-import { healthOf } from '../utils/health';
-import { SILENCE_NOTICE_ID, silenceNotice } from '../utils/silence-notice';
-import { askedState, readLog, startedAtState } from './tracking-log';
-import { mendZoneLag } from './zone-lag';
+import { getHealth } from '../utils/health';
+import { createSilenceNotice, SILENCE_NOTICE_ID } from '../utils/silence-notice';
+import { lastRequestedGrantState, readTrackingLog, startedAtState } from './tracking-log';
+import { correctZoneLag } from './zone-lag';
 
 export interface TrackingService {
   store: StoreApi<TrackingState>;
-  /** Starts or stops capture to match the settings, and asks for a fix without waiting for it. */
+  /** Starts or stops capture to match the settings, and requests a fix without awaiting it. */
   resume(): Promise<void>;
-  /** Brings the health and the silence reminder in step with the latest fix. */
+  /** Updates the health, the silence reminder and lagging time zone offsets. Called after every change. */
   publish(): Promise<void>;
-  /** Resolves once nothing more can be saved. The settings stay, so the next `resume` follows them again. */
-  stop(): Promise<void>;
-  setOn(on: boolean): Promise<void>;
-  /** Shows the system's prompt, and gives the access that follows. The disclosure must come first. */
-  ask(grant: AccessGrant): Promise<LocationAccess>;
-  /** Starts capture afresh, and gives whether a fix came. */
+  /** With `isOn` false, resolves once no further fix can be saved. */
+  setOn(isOn: boolean): Promise<void>;
+  /** Shows the OS prompt and returns the resulting access. The caller must show the disclosure first. */
+  requestAccess(grant: AccessGrant): Promise<LocationAccess>;
+  /** Renews the registrations, and returns whether a fix arrived. */
   restart(): Promise<boolean>;
-  /** Turning the reminder on asks for notifications. Gives whether they are allowed. */
-  setReminder(on: boolean): Promise<boolean>;
+  /** With `isOn` true, requests the notification permission. Returns whether it is granted. */
+  setReminder(isOn: boolean): Promise<boolean>;
 }
 
-function wantedMode({ onboardingDone, trackingOn, accuracyMode }: Settings): CaptureMode | null {
+/** Returns null when the settings disable capture. */
+function getCaptureMode({ onboardingDone, trackingOn, accuracyMode }: Settings): CaptureMode | null {
   return onboardingDone && trackingOn ? accuracyMode : null;
 }
 
 export async function createTracking(core: Core, services: Services): Promise<TrackingService> {
   const { db, clock, settings } = core;
   const { location, notifier } = services;
-  const mode = (): CaptureMode | null => wantedMode(settings.store.getState());
-  const inTurn = createQueue();
-  let failed = false;
+  const getMode = (): CaptureMode | null => getCaptureMode(settings.store.getState());
+  const enqueue = createQueue();
+  let hasStartFailed = false;
 
-  async function read(): Promise<TrackingState> {
-    const [access, notifications, log] = await Promise.all([
-      location.access(),
+  async function readState(): Promise<TrackingState> {
+    const [access, notificationPermission, log] = await Promise.all([
+      location.getAccess(),
       notifier.permission(),
-      db.read(readLog),
+      db.read(readTrackingLog),
     ]);
-    const facts = { ...log, access, failed, wanted: mode() !== null };
-    return { ...facts, notifications, health: healthOf(facts, clock.now()) };
+    const inputs = { ...log, access, hasStartFailed, isEnabled: getMode() !== null };
+    return { ...inputs, notificationPermission, health: getHealth(inputs, clock.now()) };
   }
 
-  const initial = await read();
-  const store = createStore<TrackingState>(() => initial);
+  const initialState = await readState();
+  const store = createStore<TrackingState>(() => initialState);
 
-  // Stopping waits for the fix being saved, which waits for this, so it must not share `inTurn`.
-  const report = coalesce(async () => {
-    const state = await read();
+  async function updateReminder(state: TrackingState): Promise<void> {
+    if (!state.isEnabled || !settings.store.getState().silenceReminder) {
+      await notifier.cancel(SILENCE_NOTICE_ID);
+    } else if (state.silentSince !== null && state.notificationPermission === 'granted') {
+      const notice = createSilenceNotice(state.silentSince, clock.readZone());
+      if (notice.at > clock.now()) await notifier.schedule(notice);
+    }
+  }
+
+  // Must not use `enqueue`: a queued `location.stop` awaits the fix handler, which awaits this function.
+  const publishState = coalesce(async () => {
+    const state = await readState();
     store.setState(state);
-    if (!state.wanted || !settings.store.getState().silenceReminder)
-      return notifier.cancel(SILENCE_NOTICE_ID);
-    if (state.quietSince === null || state.notifications !== 'granted') return;
-    const notice = silenceNotice(state.quietSince, clock.readZone());
-    if (notice.at > clock.now()) await notifier.schedule(notice);
+    await updateReminder(state);
   });
 
-  async function noteStart(): Promise<void> {
+  async function updateStartedAt(): Promise<void> {
     const startedAt = await db.read(startedAtState.read);
-    const began = (await location.access()).level === 'none' ? null : clock.now();
-    const next = mode() === null ? null : (startedAt ?? began);
-    if (next !== startedAt) await db.write((sql) => startedAtState.write(sql, next));
+    if (getMode() === null) {
+      if (startedAt !== null) await db.write((sql) => startedAtState.write(sql, null));
+    } else if (startedAt === null && (await location.getAccess()).level !== 'none') {
+      await db.write((sql) => startedAtState.write(sql, clock.now()));
+    }
   }
 
-  async function followSettings(): Promise<void> {
-    await inTurn(async () => {
-      const wanted = mode();
-      failed = await (wanted ? location.start(wanted) : location.stop()).then(
-        () => false,
-        () => true,
-      );
-      await noteStart();
+  async function applySettings(): Promise<void> {
+    await enqueue(async () => {
+      const mode = getMode();
+      try {
+        await (mode ? location.start(mode) : location.stop());
+        hasStartFailed = false;
+      } catch {
+        hasStartFailed = true;
+      }
+      await updateStartedAt();
     });
-    await report();
+    await publishState();
   }
 
   async function resume(): Promise<void> {
-    await followSettings();
-    if (mode()) void location.sample();
+    await applySettings();
+    if (getMode()) void location.samplePosition();
   }
 
-  /** For changes that nothing waits on. A failure is tried again when the app next comes to the front. */
-  const resumeUnattended = (): void => void resume().catch(() => undefined);
-  const stop = (): Promise<void> => inTurn(() => location.stop());
+  /** Errors are ignored, because `resume` runs again whenever the app enters the foreground. */
+  function resumeDetached(): void {
+    resume().catch(() => undefined);
+  }
 
-  settings.store.subscribe((now, before) => {
-    if (wantedMode(now) !== wantedMode(before)) resumeUnattended();
+  settings.store.subscribe((current, previous) => {
+    if (getCaptureMode(current) !== getCaptureMode(previous)) resumeDetached();
   });
-  // A registration can outlive the settings that asked for it, and a background launch never resumes.
-  if (!initial.wanted) resumeUnattended();
+  // A registration can outlive the setting that enabled it, and a background launch never calls `resume`.
+  if (!initialState.isEnabled) resumeDetached();
 
   return {
     store,
     resume,
-    stop,
     async publish() {
-      await Promise.all([report(), mendZoneLag(core)]);
+      await Promise.all([publishState(), correctZoneLag(core)]);
     },
     async setOn(trackingOn) {
-      // Stopping comes first, so that no crash can leave capture running behind a switch that says off.
-      if (!trackingOn) await stop();
-      await settings.update({ trackingOn }).finally(followSettings);
+      // Stop before the write, so that a crash cannot leave capture running with `trackingOn` false.
+      if (!trackingOn) await enqueue(() => location.stop());
+      await settings.update({ trackingOn }).finally(applySettings);
     },
-    async ask(grant) {
-      await location.request(grant);
-      await db.write((sql) => askedState.write(sql, grant));
+    async requestAccess(grant) {
+      await location.requestAccess(grant);
+      await db.write((sql) => lastRequestedGrantState.write(sql, grant));
       await resume();
       return store.getState().access;
     },
     async restart() {
-      await followSettings();
-      return location.sample();
+      await applySettings();
+      return location.samplePosition();
     },
     async setReminder(silenceReminder) {
       if (silenceReminder) await notifier.requestPermission();
       await settings.update({ silenceReminder });
-      await report();
-      return store.getState().notifications === 'granted';
+      await publishState();
+      return store.getState().notificationPermission === 'granted';
     },
   };
 }

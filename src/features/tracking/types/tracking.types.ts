@@ -1,33 +1,32 @@
 import type { AccessGrant, LocationAccess } from '@/services/location/location.types';
 import type { NotificationPermission } from '@/services/notifier/notifier.types';
 
-/** How capture stands. All but `working` are faults that the user can mend. */
+/** Capture status. Every value except `working` has a recovery action. */
 export type Health =
   | 'off'
   | 'services-off'
   | 'denied'
   | 'while-using'
-  /** The system refused to start it. */
+  /** `Location.start` rejected. */
   | 'failed'
-  /** No fix for days. */
+  /** No fix for `SILENCE_MS`. */
   | 'silent'
   | 'approximate'
   | 'working';
 
-/** What the health of capture is judged by. */
-export interface TrackingFacts {
-  /** Whether the settings call for capture. */
-  wanted: boolean;
+export interface HealthInputs {
+  /** Whether the settings enable capture. */
+  isEnabled: boolean;
   access: LocationAccess;
-  failed: boolean;
-  /** The later of the last fix and the moment when capture was turned on; null while it is off. */
-  quietSince: number | null;
+  hasStartFailed: boolean;
+  /** The later of the last fix and the time capture started; null while capture is off. */
+  silentSince: number | null;
 }
 
-export interface TrackingState extends TrackingFacts {
+export interface TrackingState extends HealthInputs {
   health: Health;
   lastFixAt: number | null;
-  /** The prompt that the user last agreed to see. */
-  asked: AccessGrant | null;
-  notifications: NotificationPermission;
+  /** The permission level of the most recent prompt. */
+  lastRequestedGrant: AccessGrant | null;
+  notificationPermission: NotificationPermission;
 }

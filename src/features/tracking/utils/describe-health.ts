@@ -4,42 +4,45 @@ import type { Tone } from '@/theme/colors';
 import { dayAt } from '@/utils/day';
 import { formatDay, formatTime } from '@/utils/format';
 import type { TrackingState } from '../types/tracking.types';
-import { nextPrompt } from './health';
-import { SYSTEM_WORDS } from './system-words';
+import { canPrompt } from './health';
+import { SYSTEM_LABELS } from '../constants/system-labels';
 
-export type Remedy = 'turn-on' | 'prompt' | 'app-settings' | 'services-settings' | 'retry';
+export type RecoveryAction = 'turn-on' | 'prompt' | 'app-settings' | 'services-settings' | 'retry';
 
-/** A fault in words, with the one action that mends it. */
-export interface Trouble {
+/** The banner content for a `Health` value, with its recovery action. */
+export interface HealthIssue {
   tone: Tone;
   icon: IconName;
   title: string;
   message: string;
-  action: string;
-  remedy: Remedy;
+  actionLabel: string;
+  action: RecoveryAction;
 }
 
-const { always, locationPage, precise, servicesSwitch } = SYSTEM_WORDS;
-const IN_SETTINGS = { action: 'Open phone settings', remedy: 'app-settings' } as const;
+const { always, locationPage, precise, servicesSwitch } = SYSTEM_LABELS;
+const OPEN_APP_SETTINGS = { actionLabel: 'Open phone settings', action: 'app-settings' } as const;
 
 /** "today at 8:05 AM" or "Nov 14 at 8:05 AM". */
-export function describeMoment(instant: number, clock: Clock): string {
+export function formatInstant(instant: number, clock: Clock): string {
   const offset = clock.readZone()(instant);
   const day = dayAt(instant, offset);
   const today = todayOn(clock);
   return `${day === today ? 'today' : formatDay(day, today)} at ${formatTime(instant, offset)}`;
 }
 
-function moreAccess(
+function describeMissingAccess(
   state: TrackingState,
-  loss: string,
-  action: string,
-): Pick<Trouble, 'message' | 'action' | 'remedy'> {
-  if (nextPrompt(state)) return { message: loss, action, remedy: 'prompt' };
-  return { message: `${loss} In settings, tap ${locationPage} and choose “${always}”.`, ...IN_SETTINGS };
+  consequence: string,
+  actionLabel: string,
+): Pick<HealthIssue, 'message' | 'actionLabel' | 'action'> {
+  if (canPrompt(state)) return { message: consequence, actionLabel, action: 'prompt' };
+  return {
+    message: `${consequence} In settings, tap ${locationPage} and choose “${always}”.`,
+    ...OPEN_APP_SETTINGS,
+  };
 }
 
-export function describeTrouble(state: TrackingState, clock: Clock): Trouble | null {
+export function describeHealthIssue(state: TrackingState, clock: Clock): HealthIssue | null {
   switch (state.health) {
     case 'working':
       return null;
@@ -49,8 +52,8 @@ export function describeTrouble(state: TrackingState, clock: Clock): Trouble | n
         icon: 'pause-circle',
         title: 'Tracking is off',
         message: 'New days stay empty unless you add them yourself.',
-        action: 'Turn on tracking',
-        remedy: 'turn-on',
+        actionLabel: 'Turn on tracking',
+        action: 'turn-on',
       };
     case 'services-off':
       return {
@@ -58,22 +61,22 @@ export function describeTrouble(state: TrackingState, clock: Clock): Trouble | n
         icon: 'navigate-circle',
         title: 'Location is off on this phone',
         message: `No days are being recorded. In settings, turn on ${servicesSwitch}.`,
-        action: IN_SETTINGS.action,
-        remedy: 'services-settings',
+        actionLabel: OPEN_APP_SETTINGS.actionLabel,
+        action: 'services-settings',
       };
     case 'denied':
       return {
         tone: 'warning',
         icon: 'location',
         title: 'Daymark can’t use your location',
-        ...moreAccess(state, 'Days aren’t recorded for you.', 'Allow location'),
+        ...describeMissingAccess(state, 'Days aren’t recorded for you.', 'Allow location'),
       };
     case 'while-using':
       return {
         tone: 'warning',
         icon: 'alert-circle',
         title: 'Days will be missed',
-        ...moreAccess(
+        ...describeMissingAccess(
           state,
           'Daymark records your country only when you open it.',
           'Allow in the background',
@@ -85,17 +88,17 @@ export function describeTrouble(state: TrackingState, clock: Clock): Trouble | n
         icon: 'alert-circle',
         title: 'Tracking couldn’t start',
         message: 'Your phone turned down the request. If it does so again, restart the phone.',
-        action: 'Restart tracking',
-        remedy: 'retry',
+        actionLabel: 'Restart tracking',
+        action: 'retry',
       };
     case 'silent':
       return {
         tone: 'warning',
         icon: 'time',
         title: 'No location for days',
-        message: `Nothing has come in since ${describeMoment(state.quietSince ?? clock.now(), clock)}. Swiping Daymark away or saving battery can stop tracking.`,
-        action: 'Restart tracking',
-        remedy: 'retry',
+        message: `Nothing has come in since ${formatInstant(state.silentSince ?? clock.now(), clock)}. Swiping Daymark away or saving battery can stop tracking.`,
+        actionLabel: 'Restart tracking',
+        action: 'retry',
       };
     case 'approximate':
       return {
@@ -103,7 +106,7 @@ export function describeTrouble(state: TrackingState, clock: Clock): Trouble | n
         icon: 'locate',
         title: 'Your location is approximate',
         message: `Near a border, a day can land in the wrong country. In settings, tap ${locationPage} and turn on “${precise}”.`,
-        ...IN_SETTINGS,
+        ...OPEN_APP_SETTINGS,
       };
   }
 }

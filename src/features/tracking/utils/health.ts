@@ -1,26 +1,27 @@
-import type { AccessGrant } from '@/services/location/location.types';
 import { DAY_MS } from '@/utils/day';
-import type { Health, TrackingFacts, TrackingState } from '../types/tracking.types';
+import type { Health, HealthInputs, TrackingState } from '../types/tracking.types';
 
 export const SILENT_DAYS = 3;
 export const SILENCE_MS = SILENT_DAYS * DAY_MS;
 
-/** The fault that has to be mended first. */
-export function healthOf({ wanted, access, failed, quietSince }: TrackingFacts, now: number): Health {
-  if (!wanted) return 'off';
-  // With the phone's switch off, iOS also reports the app as denied.
+/** When several problems apply, returns the one that must be fixed first. */
+export function getHealth(
+  { isEnabled, access, hasStartFailed, silentSince }: HealthInputs,
+  now: number,
+): Health {
+  if (!isEnabled) return 'off';
+  // With location services off, iOS also reports the app's permission as denied.
   if (!access.servicesOn) return 'services-off';
   if (access.level === 'none') return 'denied';
   if (access.level === 'while-using') return 'while-using';
-  if (failed) return 'failed';
-  if (quietSince !== null && now - quietSince >= SILENCE_MS) return 'silent';
+  if (hasStartFailed) return 'failed';
+  if (silentSince !== null && now - silentSince >= SILENCE_MS) return 'silent';
   return access.precise ? 'working' : 'approximate';
 }
 
-/** The prompt that the system would still show; null when there is none, and only its settings can give more. */
-export function nextPrompt({ access, asked }: Pick<TrackingState, 'access' | 'asked'>): AccessGrant | null {
-  if (!access.canAsk || access.level === 'always') return null;
-  if (access.level === 'none') return 'while-using';
-  // iOS shows this prompt once, yet after a relaunch reports that it would show it again.
-  return asked === 'always' ? null : 'always';
+/** Whether the OS would still prompt for the next permission level. If not, only its settings can grant it. */
+export function canPrompt({ access, lastRequestedGrant }: TrackingState): boolean {
+  if (!access.canAsk) return false;
+  // iOS shows the "always" prompt once, but reports `canAsk` as true again after a relaunch.
+  return access.level === 'none' || lastRequestedGrant !== 'always';
 }

@@ -2,7 +2,6 @@ import { Platform } from 'react-native';
 
 const IOS = {
   whileUsing: 'Allow While Using App',
-  alwaysPrompt: ['Keep Only While Using', 'Change to Always Allow'],
   alwaysAnswer: 'Change to Always Allow',
   always: 'Always',
   precise: 'Precise Location',
@@ -12,7 +11,6 @@ const IOS = {
 
 const ANDROID: typeof IOS = {
   whileUsing: 'While using the app',
-  alwaysPrompt: ['Allow all the time', 'Allow only while using the app'],
   alwaysAnswer: 'Allow all the time',
   always: 'Allow all the time',
   precise: 'Use precise location',
@@ -20,5 +18,5 @@ const ANDROID: typeof IOS = {
   servicesSwitch: 'Use location',
 };
 
-/** What the phone's own prompts and settings call things, so that directions match what the user sees. */
-export const SYSTEM_WORDS = Platform.OS === 'android' ? ANDROID : IOS;
+/** The labels of the OS permission prompts and settings, quoted in the app's instructions. */
+export const SYSTEM_LABELS = Platform.OS === 'android' ? ANDROID : IOS;
