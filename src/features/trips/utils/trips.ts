@@ -1,4 +1,4 @@
-import type { Ledger } from '@/features/days/types/day.types';
+import type { DayRecord, Ledger } from '@/features/days/types/day.types';
 import { recordsIn } from '@/features/days/utils/ledger';
 import type { CountryCode } from '@/utils/countries';
 import type { DayRange } from '@/utils/day';
@@ -35,9 +35,14 @@ export const tripsOf = memoize((ledger: Ledger): Trip[] => {
   return trips;
 });
 
+/** Returns the latest record that has a country. */
+export function findLastLocatedDay(ledger: Ledger): DayRecord | undefined {
+  return ledger.days.findLast((record) => record.primaryCountry !== null);
+}
+
 /** The trip in which the latest day with a country ended. It is today's only if it ends today. */
 export function latestTrip(ledger: Ledger): Trip | undefined {
-  const country = ledger.days.findLast((record) => record.primaryCountry !== null)?.primaryCountry;
+  const country = findLastLocatedDay(ledger)?.primaryCountry;
   return tripsOf(ledger).findLast((trip) => trip.country === country);
 }
 
