@@ -33,7 +33,7 @@ export async function createRuntime(core: Core, services: Services): Promise<Run
   const visas = await createVisas(core);
   const planner = await createPlanner(core);
   const alerts = await createAlerts(core, services, visas, subscriptions);
-  const widgets = await createWidgets(core, services, visas, subscriptions);
+  const widgets = createWidgets(core, services, visas, subscriptions);
 
   // One part that fails must not hold up the others. Each is tried again at the next change or resume.
   const refresh = coalesce(async () => {

@@ -1,3 +1,10 @@
-import type { Widgets } from '@/services/widgets/widgets.types';
+import type { Widgets, WidgetSnapshot } from '@/services/widgets/widgets.types';
+import { stored } from '../stored';
 
-export const browserWidgets: Widgets = {};
+export const usePublishedSnapshot = stored<{ snapshot: WidgetSnapshot | null }>('widgets', {
+  snapshot: null,
+});
+
+export const browserWidgets: Widgets = {
+  publish: async (snapshot) => void usePublishedSnapshot.setState({ snapshot }),
+};

@@ -1,3 +1,8 @@
+/** Stores the last published snapshot after a JSON round trip, like the phone adapters. */
 export function fakeWidgets() {
-  return {};
+  const widgets = {
+    snapshot: null,
+    publish: async (snapshot) => void (widgets.snapshot = JSON.parse(JSON.stringify(snapshot))),
+  };
+  return widgets;
 }

@@ -1,22 +1,29 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Core } from '@/features/days/types/core.types';
 import type { SubscriptionsService } from '@/features/subscriptions/services/subscriptions.service';
+import { isPaid, paidUntil } from '@/features/subscriptions/utils/entitlement';
 import type { VisasService } from '@/features/visas/services/visas.service';
 import type { Services } from '@/services/services.types';
+import type { WidgetSnapshot } from '@/services/widgets/widgets.types';
+import { dayAt } from '@/utils/day';
+import { buildSnapshot, LOCKED_SNAPSHOT } from '../utils/snapshot';
 
-export interface WidgetsService {
-  store: StoreApi<object>;
+interface WidgetsService {
+  /** Computes the snapshot from the current ledger, rules and entitlement, and passes it to the widgets. */
   publish(): Promise<void>;
 }
 
-export async function createWidgets(
-  core: Core,
-  services: Services,
+export function createWidgets(
+  { clock, journal }: Core,
+  { widgets }: Pick<Services, 'widgets'>,
   visas: VisasService,
   subscriptions: SubscriptionsService,
-): Promise<WidgetsService> {
-  return {
-    store: createStore(() => ({})),
-    publish: async () => undefined,
-  };
+): WidgetsService {
+  function getSnapshot(): WidgetSnapshot {
+    const { entitlement, standing } = subscriptions.current();
+    if (!isPaid(standing)) return LOCKED_SNAPSHOT;
+    const lastPaidDay = dayAt(paidUntil(entitlement), clock.readZone()(clock.now()));
+    return buildSnapshot(journal.store.getState(), visas.store.getState().rules, lastPaidDay);
+  }
+
+  return { publish: async () => widgets.publish(getSnapshot()) };
 }
