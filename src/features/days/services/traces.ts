@@ -43,12 +43,17 @@ function rejudge(points: Point[], stale: DayRange): Point[] {
   });
 }
 
-/** Only captured points are thinned here. An import is thinned before it is saved, so that undoing it is exact. */
-async function thin(sql: Sql, points: Point[], { start, end }: DayRange): Promise<Point[]> {
-  const fresh = points.filter(
+/**
+ * Deletes the redundant background points between the UTC dates `start` and `end`, and returns the rest of
+ * `points`. Imported points are thinned before they are saved, so that undoing an import is exact.
+ */
+async function thinPoints(sql: Sql, points: Point[], { start, end }: DayRange): Promise<Point[]> {
+  const candidates = points.filter(
     ({ timestamp }) => timestamp >= start * DAY_MS && timestamp < (end + 1) * DAY_MS,
   );
-  const redundant = new Set([...redundantPoints(fresh)].filter((point) => point.source === 'background'));
+  const redundant = new Set(
+    [...redundantPoints(candidates)].filter((point) => point.source === 'background'),
+  );
   await removePoints(sql, [...redundant]);
   return points.filter((point) => !redundant.has(point));
 }
@@ -63,10 +68,9 @@ async function retrace(
   const changed = rejudge(points, stale);
   await pointsTable.insert(sql, changed, 'REPLACE');
 
+  const retainedPoints = await thinPoints(sql, points, pad(stale, VERDICT_REACH));
   const { start, end } = pad(stale, VERDICT_REACH + 1);
-  const traces = traceDays(await thin(sql, points, stale), mode).filter(
-    ({ day }) => day >= start && day <= end,
-  );
+  const traces = traceDays(retainedPoints, mode).filter(({ day }) => day >= start && day <= end);
   await daysTable.remove(sql, 'WHERE day BETWEEN ? AND ?', [start, end]);
   await daysTable.insert(
     sql,

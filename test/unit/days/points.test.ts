@@ -1,0 +1,33 @@
+import { toFix } from '../../../dev/scenario/apply-scenario';
+import { createFix, getRecord, JUNE_2, openWithFixes } from './support';
+
+const CELL_ACCURACY_M = 3000;
+
+test('two vague fixes across a border do not move a third one across it', async () => {
+  const app = await openWithFixes([
+    createFix('02T08:00', 'tijuana'),
+    createFix('02T09:00', 'usBorder', CELL_ACCURACY_M),
+    createFix('02T10:00', 'mexicanBorder', CELL_ACCURACY_M),
+    createFix('02T11:00', 'usBorder', CELL_ACCURACY_M),
+    createFix('02T12:00', 'tijuana'),
+  ]);
+  expect(getRecord(app, JUNE_2).countries).toEqual(['MX']);
+});
+
+test('thinning keeps a precise border crossing between vague fixes', async () => {
+  const app = await openWithFixes([
+    createFix('02T08:00', 'tijuana'),
+    createFix('02T09:00', 'usBorder', CELL_ACCURACY_M),
+    createFix('02T09:10', 'usBorder'),
+    createFix('02T09:20', 'usBorder', CELL_ACCURACY_M),
+  ]);
+  await app.capture([toFix(createFix('02T12:00', 'tijuana'))]);
+  expect(getRecord(app, JUNE_2).countries).toEqual(['MX', 'US']);
+});
+
+test('a point is thinned when the next point of its local date arrives after UTC midnight', async () => {
+  const createNewYorkFix = (time) => ({ at: `2025-06-02T${time}:00-04:00`, lat: 40.71, lon: -74 });
+  const app = await openWithFixes([createNewYorkFix('12:10'), createNewYorkFix('12:40')]);
+  await app.capture([toFix(createNewYorkFix('21:00'))]);
+  expect(getRecord(app, JUNE_2).pointCount).toBe(2);
+});
