@@ -14,12 +14,11 @@ import {
   useAction,
 } from '@/components/ui';
 import { useCore, useLedger } from '@/features/days/hooks/use-ledger';
-import { addStays } from '@/features/stays/services/stay.service';
-import type { StayFields } from '@/features/stays/utils/stay-schema';
+import { addStays, type StayDraft } from '@/features/stays/services/stay.service';
 import { countryInSentence, countryName, type CountryCode } from '@/utils/countries';
 import { rangeLength, toIso, type DayRange } from '@/utils/day';
 import { formatRange, plural } from '@/utils/format';
-import { movedOn, stayedPut, withNeighbours } from '../utils/gap-fills';
+import { getStaysForMove, getStaysWithoutMove, describeGap } from '../utils/gap-fills';
 
 function Neighbour({ side, country }: { side: string; country: CountryCode | null }): ReactNode {
   return (
@@ -39,12 +38,12 @@ export function GapCard({ range }: { range: DayRange }): ReactNode {
   const core = useCore();
   const ledger = useLedger();
   const [pickingMove, setPickingMove] = useState(false);
-  const gap = withNeighbours(ledger, range);
+  const gap = describeGap(ledger, range);
   const { before, after } = gap;
-  const stayed = stayedPut(gap);
+  const stayed = getStaysWithoutMove(gap);
   const length = plural(rangeLength(gap), 'day');
   const dates = { start: toIso(gap.start), end: toIso(gap.end) };
-  const fill = useAction(async (stays: StayFields[]) =>
+  const fill = useAction(async (stays: StayDraft[]) =>
     showToast(`${length} filled`, await addStays(core, stays)),
   );
 
@@ -102,7 +101,7 @@ export function GapCard({ range }: { range: DayRange }): ReactNode {
           value={undefined}
           min={gap.start - 1}
           max={gap.end + 1}
-          onPick={(day) => fill.run(movedOn(gap, day))}
+          onPick={(day) => fill.run(getStaysForMove(gap, day))}
           onClose={() => setPickingMove(false)}
         />
       )}

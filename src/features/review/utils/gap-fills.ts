@@ -1,16 +1,16 @@
 import type { Ledger } from '@/features/days/types/day.types';
 import { recordOn } from '@/features/days/utils/ledger';
-import type { StayFields } from '@/features/stays/utils/stay-schema';
+import type { StayDraft } from '@/features/stays/services/stay.service';
 import type { CountryCode } from '@/utils/countries';
 import type { Day, DayRange } from '@/utils/day';
 
-/** A run of gap days, with where the day before it ended and where the day after it began. */
+/** A range of gap days, with the last country of the previous day and the first country of the next day. */
 export interface Gap extends DayRange {
   before: CountryCode | null;
   after: CountryCode | null;
 }
 
-export function withNeighbours(ledger: Ledger, range: DayRange): Gap {
+export function describeGap(ledger: Ledger, range: DayRange): Gap {
   return {
     ...range,
     before: recordOn(ledger, range.start - 1)?.primaryCountry ?? null,
@@ -18,18 +18,18 @@ export function withNeighbours(ledger: Ledger, range: DayRange): Gap {
   };
 }
 
-/** The stays for a move from `before` to `after` on a day in or beside the gap. That day holds both countries. */
-export function movedOn({ start, end, before, after }: Gap, day: Day): StayFields[] {
-  return [
-    ...(before && day >= start ? [{ country: before, start, end: day }] : []),
-    ...(after && day <= end ? [{ country: after, start: day, end }] : []),
-  ];
+/** Returns the stays that fill a gap when `moveDay`, in or adjacent to it, has both `before` and `after`. */
+export function getStaysForMove({ start, end, before, after }: Gap, moveDay: Day): StayDraft[] {
+  const stays: StayDraft[] = [];
+  if (before && moveDay >= start) stays.push({ country: before, start, end: moveDay, ongoing: false });
+  if (after && moveDay <= end) stays.push({ country: after, start: moveDay, end });
+  return stays;
 }
 
-/** The stays for a whole gap spent in the country before it or, when there is none, in the one after it. */
-export function stayedPut(gap: Gap): StayFields[] {
+/** Returns the stays that fill all of `gap` with `gap.before`, or with `gap.after` when that is null. */
+export function getStaysWithoutMove(gap: Gap): StayDraft[] {
   const { start, end, before, after } = gap;
-  if (before && after && before !== after) return movedOn(gap, end + 1);
+  if (before && after && before !== after) return getStaysForMove(gap, end + 1);
   const country = before ?? after;
   return country ? [{ country, start, end }] : [];
 }
