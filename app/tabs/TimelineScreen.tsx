@@ -1,36 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, EmptyState, IconButton, Inline, Screen, TabHeader } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
-import { useStays } from '@/features/stays/hooks/use-stays';
+import { TripMap } from '@/features/map/components/TripMap';
+import { StaysButton } from '@/features/stays/components/StaysButton';
 import { CountryFilter } from '@/features/trips/components/CountryFilter';
 import { TripList } from '@/features/trips/components/TripList';
-import { latestTrip, tripsOf } from '@/features/trips/utils/trips';
+import { findSelectedTrip } from '@/features/trips/utils/timeline';
+import { tripsOf, type Trip } from '@/features/trips/utils/trips';
+import { makeStyles, useTheme } from '@/theme/use-theme';
 import type { CountryCode } from '@/utils/countries';
 
-export function TimelineScreen(): ReactNode {
+/** The map's height on a phone, as a fraction of the window's height. */
+const MAP_HEIGHT_RATIO = 0.29;
+
+function EmptyTimeline(): ReactNode {
   const navigation = useNavigation();
-  const ledger = useLedger();
-  const { value: stays = [] } = useStays();
-  const [filter, setFilter] = useState<CountryCode | null>(null);
-  const [chosenId, setChosenId] = useState<string>();
-
-  const trips = tripsOf(ledger);
-  const latestMatch = trips.findLast((trip) => trip.country === filter);
-  // An edit can remove a country's last trip, and the filter goes with it.
-  const country = latestMatch?.country ?? null;
-  const selected = trips.find((trip) => trip.id === chosenId) ?? latestMatch ?? latestTrip(ledger);
-  const addStay = (): void => navigation.navigate('AddStay');
-
-  if (!selected) {
-    return (
-      <Screen wide header={<TabHeader title="Timeline" />}>
+  const styles = useStyles();
+  return (
+    <Screen wide header={<TabHeader title="Timeline" />}>
+      <View style={styles.empty}>
         <EmptyState
           icon="map-outline"
           title="No travel recorded yet"
           message="Your trips will appear here as you travel. You can also add the ones you’ve already made."
         >
-          <Button label="Add a stay" onPress={addStay} />
+          <Button label="Add a stay" onPress={() => navigation.navigate('AddStay')} />
           <Button
             label="Import history"
             icon="download-outline"
@@ -38,30 +34,29 @@ export function TimelineScreen(): ReactNode {
             onPress={() => navigation.navigate('Import')}
           />
         </EmptyState>
-      </Screen>
-    );
-  }
-
-  const tools = (
-    <Inline gap={8} align="stretch" wrap>
-      <CountryFilter
-        value={country}
-        onChange={(wanted) => {
-          setFilter(wanted);
-          setChosenId(undefined);
-        }}
-      />
-      {stays.length > 0 && (
-        <Button
-          grow
-          label="Your stays"
-          icon="create-outline"
-          variant="secondary"
-          onPress={() => navigation.navigate('Stays')}
-        />
-      )}
-    </Inline>
+      </View>
+    </Screen>
   );
+}
+
+export function TimelineScreen(): ReactNode {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const { isTablet } = useTheme();
+  const windowHeight = useWindowDimensions().height;
+  const ledger = useLedger();
+  const [chosenCountry, setChosenCountry] = useState<CountryCode | null>(null);
+  const [chosenTrip, setChosenTrip] = useState<Trip | null>(null);
+
+  // An edit can remove the last trip to the chosen country, which clears the filter.
+  const country = tripsOf(ledger).some((trip) => trip.country === chosenCountry) ? chosenCountry : null;
+  const selectedTrip = findSelectedTrip(ledger, chosenTrip, country);
+  if (!selectedTrip) return <EmptyTimeline />;
+
+  function changeFilter(nextCountry: CountryCode | null): void {
+    setChosenCountry(nextCountry);
+    setChosenTrip(null);
+  }
 
   return (
     <Screen
@@ -69,16 +64,36 @@ export function TimelineScreen(): ReactNode {
       scroll={false}
       header={
         <TabHeader title="Timeline">
-          <IconButton icon="add" label="Add a stay" onPress={addStay} />
+          <IconButton icon="add" label="Add a stay" onPress={() => navigation.navigate('AddStay')} />
         </TabHeader>
       }
     >
-      <TripList
-        country={country}
-        selectedId={selected.id}
-        header={tools}
-        onSelect={(trip) => setChosenId(trip.id)}
-      />
+      <View style={styles.panes}>
+        <TripMap
+          trip={selectedTrip}
+          style={isTablet ? styles.sideMap : { height: Math.round(windowHeight * MAP_HEIGHT_RATIO) }}
+        />
+        <View style={styles.list}>
+          <TripList
+            country={country}
+            selectedId={selectedTrip.id}
+            header={
+              <Inline gap={8} align="stretch" wrap>
+                <CountryFilter value={country} onChange={changeFilter} />
+                <StaysButton />
+              </Inline>
+            }
+            onSelect={setChosenTrip}
+          />
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ isTablet, sizes }) => ({
+  empty: { flex: 1, justifyContent: 'center', paddingBottom: 48 },
+  panes: { flex: 1, flexDirection: isTablet ? 'row-reverse' : 'column', gap: sizes.gap },
+  list: { flex: 1, minWidth: isTablet ? 270 : 0 },
+  sideMap: { flex: 1.1, marginBottom: 24 },
+}));

@@ -1,1 +1,3 @@
-export const MAP_ASSETS: Record<string, number> = {};
+export const MAP_ASSETS: Record<string, number> = {
+  'map/atlas.bin': require('../../../assets/map/atlas.bin'),
+};

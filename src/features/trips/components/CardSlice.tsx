@@ -15,8 +15,12 @@ export function CardSlice({ first, last, children }: Props): ReactNode {
   const { sizes } = useTheme();
   return (
     <View style={[styles.slice, first && styles.first, last && styles.last]}>
-      {!first && <Divider inset={sizes.cardPadding} />}
       {children}
+      {!first && (
+        <View style={styles.divider}>
+          <Divider inset={sizes.cardPadding} />
+        </View>
+      )}
     </View>
   );
 }
@@ -29,6 +33,7 @@ const useStyles = makeStyles(({ colors, sizes: { cardRadius } }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  divider: { position: 'absolute', top: 0, left: 0, right: 0 },
   first: { borderTopWidth: 1, borderTopLeftRadius: cardRadius, borderTopRightRadius: cardRadius },
   last: { borderBottomWidth: 1, borderBottomLeftRadius: cardRadius, borderBottomRightRadius: cardRadius },
 }));

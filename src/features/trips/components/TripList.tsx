@@ -7,7 +7,7 @@ import { useLedger } from '@/features/days/hooks/use-ledger';
 import type { CountryCode } from '@/utils/countries';
 import { rangeLength, toIso } from '@/utils/day';
 import { plural } from '@/utils/format';
-import { formatRowDates, timelineOf, type TimelineItem } from '../utils/timeline';
+import { buildTimeline, formatRowDates, type TimelineItem } from '../utils/timeline';
 import type { Trip } from '../utils/trips';
 import { CardSlice } from './CardSlice';
 import { TripRow } from './TripRow';
@@ -68,7 +68,7 @@ export function TripList({ country, selectedId, header, onSelect }: Props): Reac
     <FlashList
       key={country}
       testID="trips"
-      data={timelineOf(ledger, country)}
+      data={buildTimeline(ledger, country)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       renderItem={renderItem}
