@@ -4,7 +4,7 @@ import type { Core } from '@/features/days/types/core.types';
 import type { Undo } from '@/features/days/types/edit.types';
 import { checked } from '@/features/visas/utils/rule-schema';
 import type { PlanFields, PlannedTrip } from '../types/plan.types';
-import { planSchema } from '../utils/plan-schema';
+import { createPlanSchema } from '../utils/plan-schema';
 import { plannedTripsTable } from './tables';
 
 export interface PlannerState {
@@ -33,7 +33,8 @@ export async function createPlanner({ db, newId, journal }: Core): Promise<Plann
   return {
     store,
     async save(fields, id = newId()) {
-      const valid = await checked(planSchema(journal.store.getState().today), fields);
+      const otherPlans = store.getState().plans.filter((plan) => plan.id !== id);
+      const valid = await checked(createPlanSchema(journal.store.getState().today, otherPlans), fields);
       await change((sql) => plannedTripsTable.insert(sql, [{ ...valid, id }], 'REPLACE'));
     },
     async remove(id) {

@@ -19,10 +19,15 @@ export function findSourcePreset(rule: Area & Pick<RuleFields, 'presetId'>): Pre
 }
 
 /**
- * Returns the stay presets that cover `country`, or its tax presets if there are none.
- * Presets that cover the home country are excluded.
+ * Returns the stay presets that cover `country`, or its tax presets if there are none. Returns none if one
+ * of `rules` covers it. Presets that cover the home country are excluded.
  */
-export function findCountryPresets({ home, today }: Ledger, country: CountryCode | null): Preset[] {
+export function findMissingPresets(
+  { home, today }: Ledger,
+  rules: readonly RuleFields[],
+  country: CountryCode | null,
+): Preset[] {
+  if (rules.some((rule) => areaTest(rule)(country, today))) return [];
   const presets = PRESETS.filter(({ fields }) => {
     const isInArea = areaTest(fields);
     return isInArea(country, today) && !isInArea(home, today);
@@ -31,13 +36,13 @@ export function findCountryPresets({ home, today }: Ledger, country: CountryCode
   return stayPresets.length > 0 ? stayPresets : presets;
 }
 
-/** Returns the current country's presets that are not in `offeredIds`, provided that no rule covers it. */
+/** Returns the current country's missing presets, except those in `offeredIds`. */
 export function findPresetsToOffer(
   ledger: Ledger,
   rules: readonly RuleFields[],
   offeredIds: readonly string[],
 ): Preset[] {
-  const country = getCurrentCountry(ledger);
-  if (rules.some((rule) => areaTest(rule)(country, ledger.today))) return [];
-  return findCountryPresets(ledger, country).filter((preset) => !offeredIds.includes(preset.id));
+  return findMissingPresets(ledger, rules, getCurrentCountry(ledger)).filter(
+    ({ id }) => !offeredIds.includes(id),
+  );
 }

@@ -17,7 +17,9 @@ const LONGEST_DAYS = 3660;
 const COMMON_YEAR = 2025;
 
 const wholeNumber = number().typeError('Enter a whole number.').integer('Enter a whole number.');
-const dayCount = wholeNumber.min(1, 'Enter 1 or more.').max(LONGEST_DAYS, 'Enter 3,660 or less.');
+export const dayCountSchema = wholeNumber
+  .min(1, 'Enter 1 or more.')
+  .max(LONGEST_DAYS, 'Enter 3,660 or less.');
 
 export const rangeSchema: ObjectSchema<DayRange> = object({
   start: daySchema.required('Enter the first day.'),
@@ -40,7 +42,7 @@ export const ruleSchema: ObjectSchema<RuleFields> = object({
       Boolean((parent as RuleFields).zone || codes?.length),
     ),
   kind: string<RuleKind>().oneOf(['rolling', 'visit', 'yearly']).required(),
-  maxDays: dayCount
+  maxDays: dayCountSchema
     .required('Enter the limit.')
     .test('within-window', 'The limit must be smaller than the window.', (maxDays, { parent }) => {
       const { kind, windowDays } = parent as RuleFields;
@@ -51,7 +53,7 @@ export const ruleSchema: ObjectSchema<RuleFields> = object({
       'The limit must be smaller than 365.',
       (maxDays, { parent }) => (parent as RuleFields).kind !== 'yearly' || maxDays < 365,
     ),
-  windowDays: dayCount
+  windowDays: dayCountSchema
     .nullable()
     .defined('Enter the window.')
     .when('kind', {

@@ -5,6 +5,9 @@ import { areaTest } from './area';
 import { usageIn, type Usage } from './usage';
 import { calendarCutoff, endedOutside, nextCountable, windowOn } from './window';
 
+/** Long enough to include a yearly rule's next reset. */
+const MIN_SEARCH_DAYS = 366;
+
 /** The first date over the limit for someone who has used the dates in `spent` and is there from `entry` on. */
 export function firstDayOverFrom(rule: RuleFields, spent: readonly Day[], entry: Day): Day {
   const { maxDays } = rule;
@@ -38,22 +41,23 @@ export function spentBy(
   return withUnknown ? [...new Set(Int32Array.from(spent.concat(usage.unknown)).sort())] : spent;
 }
 
-/** The first date from `from` on that can begin a stay of `length` days. Null when that is longer than the limit. */
-export function earliestEntry(
+/**
+ * Returns the first day from `from` on that can start a stay of `stayLength` days, or null if there is none.
+ * `stayLength` can exceed `rule.maxDays` when the stay spans a yearly reset or an exempt period.
+ */
+export function findEarliestEntry(
   itinerary: Itinerary,
   rule: RuleFields,
   from: Day,
-  length: number,
+  stayLength: number,
   withUnknown = false,
 ): Day | null {
-  if (length > rule.maxDays) return null;
   const usage = usageIn(itinerary, rule, windowOn(itinerary, rule, from));
-  const spent = spentBy(itinerary, rule, from, usage, withUnknown);
-  let entry = from;
-  while (firstDayOverFrom(rule, spent, entry) - entry < length) {
-    entry += 1;
-    // A day away ends a visit.
-    if (rule.kind === 'visit') break;
+  const usedDays = spentBy(itinerary, rule, from, usage, withUnknown);
+  const lastEntry = from + Math.max(rule.windowDays ?? 0, MIN_SEARCH_DAYS);
+  for (let entry = from; entry <= lastEntry; entry += 1) {
+    const isNewVisit = rule.kind === 'visit' && entry > from;
+    if (firstDayOverFrom(rule, isNewVisit ? [] : usedDays, entry) - entry >= stayLength) return entry;
   }
-  return entry;
+  return null;
 }

@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { Card, CardHeader, Icon, Inline, Row, RowGroup, Stack, Text, type IconName } from '@/components/ui';
+import { useLedger } from '@/features/days/hooks/use-ledger';
+import { isForeign } from '@/features/days/utils/foreign';
+import { useRules } from '@/features/visas/hooks/use-visas';
+import { TONES } from '@/theme/colors';
+import type { DayRange } from '@/utils/day';
+import type { PlanCheck } from '../types/check.types';
+import type { PlannedTrip } from '../types/plan.types';
+import { describeRuleCheck, VERDICT_TONES } from '../utils/describe-check';
+import { describePlanImpact } from '../utils/describe-impact';
+import { listDateOptions, type DateOption } from '../utils/describe-suggestions';
+import { checkPlan, getRuleVerdict } from '../utils/plan-check';
+import { createSchedules } from '../utils/schedule';
+import { suggestAlternatives } from '../utils/suggestions';
+import { MissingRuleBanner } from './MissingRuleBanner';
+import { PresenceImpactCard } from './PresenceImpactCard';
+import { getVerdictIcon, VerdictPill } from './VerdictPill';
+
+interface Props {
+  plan: PlannedTrip;
+  otherPlans: readonly PlannedTrip[];
+  onChangeDates: (dates: DayRange) => void;
+}
+
+const OPTION_ICONS: Record<DateOption['kind'], IconName> = {
+  shorten: 'cut-outline',
+  extend: 'resize-outline',
+  move: 'calendar-outline',
+};
+
+function RuleChecksCard({ check, note }: { check: PlanCheck; note: string }): ReactNode {
+  const { today } = useLedger();
+  return (
+    <Card testID="plan-check" aria-live="polite">
+      <CardHeader icon="id-card-outline" caption="Your rules">
+        <VerdictPill check={check} />
+      </CardHeader>
+      {check.ruleChecks.map((ruleCheck) => {
+        const verdict = getRuleVerdict(ruleCheck);
+        return (
+          <Inline key={ruleCheck.rule.id} gap={10} align="flex-start">
+            <Icon name={getVerdictIcon(verdict)} color={TONES[VERDICT_TONES[verdict]].text} />
+            <Stack gap={2} grow>
+              <Text variant="label">{ruleCheck.rule.name}</Text>
+              <Text variant="detail">{describeRuleCheck(ruleCheck, today)}</Text>
+            </Stack>
+          </Inline>
+        );
+      })}
+      {note ? <Text variant="small">{note}</Text> : null}
+    </Card>
+  );
+}
+
+/** Evaluates an unsaved trip together with `otherPlans`. */
+export function PlanPreview({ plan, otherPlans, onChangeDates }: Props): ReactNode {
+  const ledger = useLedger();
+  const rules = useRules();
+  const schedules = createSchedules(ledger, rules, [...otherPlans, plan]);
+  const check = checkPlan(schedules, plan);
+  const suggestions = suggestAlternatives(schedules, check);
+  const options = listDateOptions(check, suggestions, ledger.today);
+  const notes = [
+    plan.start < ledger.today && 'This trip has started, so recorded days replace planned ones.',
+    suggestions.latestEnd === plan.end && 'This is the longest version that fits.',
+    suggestions.latestEndLeavingToday === null && 'No shorter version fits from this first day.',
+  ];
+  return (
+    <>
+      {check.verdict !== 'no-rule' && <RuleChecksCard check={check} note={notes.filter(Boolean).join(' ')} />}
+      {check.verdict === 'no-rule' && isForeign(plan.country, ledger.home) && (
+        <MissingRuleBanner country={plan.country} />
+      )}
+      {options.length > 0 && (
+        <RowGroup>
+          {options.map((option) => (
+            <Row
+              key={option.title}
+              icon={OPTION_ICONS[option.kind]}
+              title={option.title}
+              detail={option.detail}
+              onPress={() => onChangeDates(option)}
+            />
+          ))}
+        </RowGroup>
+      )}
+      <PresenceImpactCard impact={describePlanImpact(ledger, plan, otherPlans)} />
+    </>
+  );
+}

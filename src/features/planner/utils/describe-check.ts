@@ -1,0 +1,71 @@
+import { areaInSentence } from '@/features/visas/utils/area';
+import { unitOf } from '@/features/visas/utils/describe-rule';
+import type { Tone } from '@/theme/colors';
+import { countryInSentence } from '@/utils/countries';
+import type { Day } from '@/utils/day';
+import { formatDay, formatList, formatNumber, formatRange, plural } from '@/utils/format';
+import type { PlanCheck, RuleCheck, Verdict } from '../types/check.types';
+
+export const VERDICT_TONES: Record<Verdict, Tone> = {
+  over: 'danger',
+  'breaks-later': 'warning',
+  'leave-early': 'warning',
+  uncertain: 'warning',
+  fits: 'success',
+  'no-rule': 'neutral',
+};
+
+function describeDeparture(day: Day, today: Day): string {
+  return day === today ? 'today' : `by ${formatDay(day, today)}`;
+}
+
+export function describeVerdict({ verdict, ruleChecks }: PlanCheck, today: Day): string {
+  switch (verdict) {
+    case 'over': {
+      const getExcess = ({ peak, rule }: RuleCheck): number => peak - rule.maxDays;
+      const worst = ruleChecks.reduce((a, b) => (getExcess(b) > getExcess(a) ? b : a));
+      return `${plural(getExcess(worst), unitOf(worst.rule))} over`;
+    }
+    case 'leave-early': {
+      const leaveBy = Math.min(...ruleChecks.flatMap((check) => check.leaveBy ?? []));
+      return `Fits if you leave ${describeDeparture(leaveBy, today)}`;
+    }
+    case 'breaks-later':
+      return 'Breaks a later trip';
+    case 'uncertain':
+      return 'May not fit';
+    case 'fits':
+      return 'Fits';
+    case 'no-rule':
+      return 'No rule';
+  }
+}
+
+function describePeak({ rule, peak, firstDayOver, leaveBy }: RuleCheck, today: Day): string {
+  const count = `${formatNumber(peak)} of ${plural(rule.maxDays, unitOf(rule))}`;
+  const area = areaInSentence(rule);
+  if (firstDayOver !== null) {
+    const condition = leaveBy === null ? '' : `, even if you leave ${area} today`;
+    return `This trip is over the limit from ${formatDay(firstDayOver, today)} and reaches ${count}${condition}.`;
+  }
+  if (peak === 0) return `This trip uses no ${unitOf(rule)}s.`;
+  if (leaveBy === null) return `This trip peaks at ${count}.`;
+  return `Leave ${area} ${describeDeparture(leaveBy, today)} and this trip peaks at ${count}.`;
+}
+
+export function describeRuleCheck(check: RuleCheck, today: Day): string {
+  const { brokenPlans, unknownDays, peak, worstCasePeak } = check;
+  const sentences = [describePeak(check, today)];
+  if (brokenPlans.length > 0) {
+    const trips = brokenPlans.map(
+      (plan) => `${countryInSentence(plan.country)} (${formatRange(plan, today)})`,
+    );
+    sentences.push(`It leaves too few days for ${formatList(trips)}.`);
+  }
+  if (worstCasePeak > peak) {
+    sentences.push(
+      `With ${plural(unknownDays, 'unknown day')} it could reach ${formatNumber(worstCasePeak)}.`,
+    );
+  }
+  return sentences.join(' ');
+}

@@ -1,0 +1,47 @@
+import { rangeLength, type Day, type DayRange } from '@/utils/day';
+import { formatDay, formatRange, plural } from '@/utils/format';
+import type { PlanCheck, PlanSuggestions } from '../types/check.types';
+
+/** New dates that the user can apply to a trip. */
+export interface DateOption extends DayRange {
+  kind: 'shorten' | 'extend' | 'move';
+  title: string;
+  detail: string;
+}
+
+export function listDateOptions(
+  { plan }: PlanCheck,
+  { latestEnd, latestEndLeavingToday, laterStart }: PlanSuggestions,
+  today: Day,
+): DateOption[] {
+  const { start, end } = plan;
+  const createEndOption = (newEnd: Day, note: string): DateOption => ({
+    kind: newEnd < end ? 'shorten' : 'extend',
+    start,
+    end: newEnd,
+    title: `${newEnd < end ? 'Shorten' : 'Extend'} to ${plural(newEnd - start + 1, 'day')}`,
+    detail: `Ends ${formatDay(newEnd, today)}, ${note}`,
+  });
+
+  const options: DateOption[] = [];
+  if (latestEnd !== null && latestEnd !== end) {
+    const note =
+      latestEnd === latestEndLeavingToday
+        ? 'the longest that fits'
+        : 'without cutting your current stay short';
+    options.push(createEndOption(latestEnd, note));
+  }
+  if (latestEndLeavingToday !== null && latestEndLeavingToday !== latestEnd && latestEndLeavingToday < end) {
+    options.push(createEndOption(latestEndLeavingToday, 'if your current stay ends today'));
+  }
+  if (laterStart !== null) {
+    const range = { start: laterStart, end: laterStart + end - start };
+    options.push({
+      ...range,
+      kind: 'move',
+      title: `Move to ${formatRange(range, today)}`,
+      detail: `Still ${plural(rangeLength(range), 'day')}, starting ${plural(laterStart - start, 'day')} later`,
+    });
+  }
+  return options;
+}
