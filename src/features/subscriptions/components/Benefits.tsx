@@ -25,4 +25,4 @@ export function Benefits(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 52, paddingVertical: 6 } });
+const styles = StyleSheet.create({ row: { minHeight: 57, paddingVertical: 8 } });

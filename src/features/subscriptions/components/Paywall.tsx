@@ -17,7 +17,6 @@ import {
 import { useAsync } from '@/hooks/use-async';
 import { useServices } from '@/providers/services.context';
 import type { ProductId } from '@/services/billing/billing.types';
-import { TOUCH_SIZE } from '@/theme/theme';
 import { messageOf } from '@/utils/errors';
 import { useRestore } from '../hooks/use-restore';
 import { useSubscriptionsService } from '../hooks/use-subscriptions';
@@ -70,7 +69,7 @@ export function Paywall(): ReactNode {
         </View>
       }
     >
-      <Stack gap={2}>
+      <Stack gap={2} style={styles.intro}>
         <Text variant="title" role="heading" align="center">
           Make every day count
         </Text>
@@ -113,7 +112,8 @@ export function Paywall(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', minHeight: TOUCH_SIZE },
+  header: { alignItems: 'center' },
+  intro: { marginBottom: 4 },
   close: { position: 'absolute', top: 0, right: 0 },
   centred: { justifyContent: 'center' },
   shrink: { flexShrink: 1 },

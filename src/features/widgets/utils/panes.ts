@@ -33,12 +33,12 @@ export const NO_RULE_PANE: WidgetVisa = {
   emoji: null,
   title: 'Visa deadline',
   headline: 'No rule yet',
-  detail: 'Add one to see your last safe day',
+  detail: 'Tap to add a stay limit',
   date: null,
   usage: null,
   tone: 'neutral',
   progress: null,
-  summary: 'No visa rule yet. Add one to see your last safe day.',
+  summary: 'No visa rule yet. Add a stay limit.',
   link: `${LINK_PREFIX}visas`,
 };
 

@@ -71,7 +71,13 @@ export function renderLockIcon(theme: WidgetTheme): ReactElement {
   return renderSvg(theme, wrapSvg(shapes), 16);
 }
 
-export function renderHeader(theme: WidgetTheme, { flag, title }: WidgetPane): ReactElement {
+/** A `title` longer than `maxLineLength` characters wraps onto two lines in a smaller size. */
+export function renderHeader(
+  theme: WidgetTheme,
+  { flag, title }: WidgetPane,
+  maxLineLength = 14,
+): ReactElement {
+  const titleOptions = title.length > maxLineLength ? { size: 11, maxLines: 2 } : { size: 13 };
   const svg = flag && flagSvg(flag);
   return (
     <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: scaleSize(theme, 6) }}>
@@ -80,7 +86,7 @@ export function renderHeader(theme: WidgetTheme, { flag, title }: WidgetPane): R
           {renderSvg(theme, svg, 20)}
         </FlexWidget>
       )}
-      {renderText(theme, title, { size: 13, color: 'heading', font: 'bold' })}
+      {renderText(theme, title, { ...titleOptions, color: 'heading', font: 'bold' })}
     </FlexWidget>
   );
 }

@@ -87,7 +87,7 @@ function renderCountPane(theme: WidgetTheme, count: WidgetCount): ReactElement {
 }
 
 function renderRingPane(theme: WidgetTheme, count: WidgetCount): ReactElement {
-  const ringSize = count.warning ? 86 : 100;
+  const ringSize = count.warning ? 82 : 98;
   return (
     <FlexWidget
       {...getLinkProps(count.link, count.summary)}
@@ -111,7 +111,7 @@ function renderRingPane(theme: WidgetTheme, count: WidgetCount): ReactElement {
 function renderVisaPane(theme: WidgetTheme, visa: WidgetVisa): ReactElement {
   return (
     <FlexWidget {...getLinkProps(visa.link, visa.summary)} style={getPaneStyle(theme, 55)}>
-      {renderHeader(theme, visa)}
+      {renderHeader(theme, visa, 19)}
       <FlexWidget>
         {renderText(theme, visa.headline, { size: 22, color: TONES[visa.tone].text, font: 'extraBold' })}
         <FlexWidget style={{ flexDirection: 'row', flexGap: scaleSize(theme, 3) }}>
