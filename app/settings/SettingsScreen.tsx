@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { BackHeader, Columns, Screen } from '@/components/ui';
 import { AlertSettings } from '@/features/alerts/components/AlertSettings';
+import { DataSettings } from '@/features/backup/components/DataSettings';
 import { AppearanceSettings } from '@/features/settings/components/AppearanceSettings';
 import { HelpSettings } from '@/features/settings/components/HelpSettings';
 import { SubscriptionSettings } from '@/features/subscriptions/components/SubscriptionSettings';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactNode {
         }
         right={
           <>
+            <DataSettings />
             <SubscriptionSettings />
             <HelpSettings />
           </>

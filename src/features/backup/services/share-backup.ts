@@ -1,0 +1,28 @@
+import type { Core } from '@/features/days/types/core.types';
+import { deleteReport, exportReport, listReports } from '@/features/reports/services/reports.service';
+import type { Services } from '@/services/services.types';
+import { toIso } from '@/utils/day';
+import type { ProgressCallback } from '../types/backup.types';
+import { lastBackupAtState } from './backup-timestamps';
+import { createBackup } from './create-backup';
+
+/** Creates a backup, opens the share sheet, and deletes earlier backups from the app's own storage. */
+export async function shareBackup(
+  core: Core,
+  { device, exports }: Pick<Services, 'device' | 'exports'>,
+  onProgress?: ProgressCallback,
+): Promise<void> {
+  const { db, clock, journal } = core;
+  const { firstDay, today } = journal.store.getState();
+  const previousBackups = (await listReports(db)).filter((report) => report.kind === 'backup');
+  await exportReport(core, exports, {
+    kind: 'backup',
+    title: 'Backup',
+    range: { start: Math.min(firstDay, today), end: today },
+    name: `daymark-backup-${toIso(today)}.zip`,
+    bytes: await createBackup(core, device.appVersion, onProgress),
+  });
+  await db.write((sql) => lastBackupAtState.write(sql, clock.now()));
+  // A failed deletion does not fail the backup, and the next backup retries it.
+  await Promise.allSettled(previousBackups.map((report) => deleteReport(db, exports, report)));
+}
