@@ -1,5 +1,31 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { Button, Card, IconTile, Inline, Stack, Text, useAction } from '@/components/ui';
+import { useCore } from '@/features/days/hooks/use-ledger';
+import { useAsync } from '@/hooks/use-async';
+import { dismissImportOffer, shouldOfferImport } from '../services/import-offer';
 
 export function ImportOffer(): ReactNode {
-  return null;
+  const navigation = useNavigation();
+  const core = useCore();
+  const { value: isOffered, reload } = useAsync(useCallback(() => shouldOfferImport(core), [core]));
+  useEffect(() => core.journal.store.subscribe(reload), [core, reload]);
+  const dismissAction = useAction(() => dismissImportOffer(core).then(reload));
+
+  if (!isOffered) return null;
+  return (
+    <Card testID="import-offer">
+      <Inline>
+        <IconTile name="download-outline" />
+        <Stack gap={1} grow>
+          <Text variant="label">Already been abroad?</Text>
+          <Text variant="detail">Count those days too, from Google Timeline or a spreadsheet.</Text>
+        </Stack>
+      </Inline>
+      <Inline gap={8} align="stretch" wrap>
+        <Button grow label="Import history" variant="tinted" onPress={() => navigation.navigate('Import')} />
+        <Button grow label="Skip import" variant="secondary" onPress={() => dismissAction.run()} />
+      </Inline>
+    </Card>
+  );
 }

@@ -1,6 +1,13 @@
 import type { Fix } from '@/services/location/fix.types';
 import type { LocationSink } from '../../types/location-reader.types';
-import { parseNumber, parseTime, toObject, toObjectArray, type JsonObject } from './parse-values';
+import {
+  isFlightActivity,
+  parseNumber,
+  parseTime,
+  toObject,
+  toObjectArray,
+  type JsonObject,
+} from './parse-values';
 
 const MAX_E7_DEGREES = 1_800_000_000;
 
@@ -48,7 +55,7 @@ export function readTimelineObject({ placeVisit, activitySegment }: JsonObject, 
     const location = { latE7: entry.centerLatE7, lngE7: entry.centerLngE7, ...toObject(entry.location) };
     sink.addVisit(toFix(location, from), toFix(location, to));
   } else if (activitySegment) {
-    if (entry.activityType === 'FLYING') sink.addFlight({ from, to });
+    if (isFlightActivity(entry.activityType)) sink.addFlight({ from, to });
     sink.addFix(toFix(toObject(entry.startLocation), from));
     sink.addFix(toFix(toObject(entry.endLocation), to));
   }

@@ -1,7 +1,14 @@
 import type { Fix } from '@/services/location/fix.types';
 import { MINUTE_MS } from '@/utils/day';
 import type { LocationSink } from '../../types/location-reader.types';
-import { parseNumber, parseTime, toObject, toObjectArray, type JsonObject } from './parse-values';
+import {
+  isFlightActivity,
+  parseNumber,
+  parseTime,
+  toObject,
+  toObjectArray,
+  type JsonObject,
+} from './parse-values';
 
 /** Matches Android's "38.7223°, -9.1393°" and iOS's "geo:38.7223,-9.1393". */
 const COORDINATES = /^\s*(?:geo:)?([-+.\de]+)°?\s*,\s*([-+.\de]+)°?\s*(?:;|$)/i;
@@ -30,7 +37,7 @@ export function readSegment(segment: JsonObject, sink: LocationSink): void {
   }
   if (segment.activity) {
     const { start, end, topCandidate } = toObject(segment.activity);
-    if (String(toObject(topCandidate).type).toLowerCase() === 'flying') sink.addFlight({ from, to });
+    if (isFlightActivity(toObject(topCandidate).type)) sink.addFlight({ from, to });
     sink.addFix(toStartFix(start));
     sink.addFix(toEndFix(end));
   }

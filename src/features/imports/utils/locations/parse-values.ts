@@ -27,6 +27,11 @@ export function parseNumber(value: unknown): number {
   return typeof value === 'string' && value.trim() !== '' ? Number(value) : NaN;
 }
 
+/** Google spells the activity type "FLYING" on Android and in Takeout, and "flying" on iOS. */
+export function isFlightActivity(activityType: unknown): boolean {
+  return typeof activityType === 'string' && /flying/i.test(activityType);
+}
+
 /** Parses an ISO 8601 time. One with no zone is UTC, whereas `Date.parse` would use the device's zone. */
 export function parseTime(value: unknown): ParsedTime {
   const match = typeof value === 'string' ? ISO_TIME.exec(value.trim()) : null;

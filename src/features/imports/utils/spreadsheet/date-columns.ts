@@ -25,12 +25,14 @@ function matchHeadings(columns: readonly Column[]): HeadingMatch {
   const candidates = columns.filter(
     ({ samples }) => samples.some(isDateValue) || samples.every(resemblesDate),
   );
-  const departureColumn = findColumn(candidates, HEADINGS.departure);
+  // Only the end column may be entirely blank.
+  const startCandidates = candidates.filter(({ samples }) => samples.length > 0);
+  const departureColumn = findColumn(startCandidates, HEADINGS.departure);
   const returnColumn = findColumn(candidates, HEADINGS.return);
   if (departureColumn && returnColumn && departureColumn !== returnColumn) {
     return { start: departureColumn, end: returnColumn, isRoundTrip: true };
   }
-  const start = findColumn(candidates, HEADINGS.start);
+  const start = findColumn(startCandidates, HEADINGS.start);
   const others = candidates.filter((column) => column !== start);
   const end =
     findColumn(others, HEADINGS.end) ??

@@ -38,6 +38,10 @@ function quoteCell(cell: string): string {
   return `“${cell.length > MAX_QUOTE_LENGTH ? `${cell.slice(0, MAX_QUOTE_LENGTH)}…` : cell}”`;
 }
 
+function describeInvalidCountry(cell: string): string {
+  return isBlank(cell) ? 'The country is missing.' : `${quoteCell(cell)} isn’t a country that Daymark knows.`;
+}
+
 /** Whether `row` is a section title, a repeated header, a total or an unused template row. These are not reported. */
 function isNonDataRow(row: TextRow, layout: SpreadsheetLayout): boolean {
   if (row.cells.join() === layout.header.join()) return true;
@@ -104,7 +108,6 @@ export async function parseRows(
     const { lineNumber } = row;
     const startCell = getCell(row, layout.startColumn);
     const endCell = getCell(row, layout.endColumn);
-    const countryCell = getCell(row, layout.countryColumn);
     const start = parseDateCell(startCell, order);
     const end = parseEndCell(endCell, order);
     const rejectRow = (message: string): InvalidRow => ({ isValid: false, lineNumber, message, start });
@@ -113,18 +116,16 @@ export async function parseRows(
     if (start === null) return rejectRow(`${quoteCell(startCell)} isn’t a date.`);
     if (end === null) return rejectRow(`${quoteCell(endCell)} isn’t a date.`);
     const countries = defaultCountries ?? (await resolveCountries(row, layout.countryColumn));
-    if (countries.length === 0) {
-      return rejectRow(
-        isBlank(countryCell)
-          ? 'The country is missing.'
-          : `${quoteCell(countryCell)} isn’t a country that Daymark knows.`,
-      );
-    }
+    if (countries.length === 0) return rejectRow(describeInvalidCountry(getCell(row, layout.countryColumn)));
+    const originCell = getCell(row, layout.originColumn);
+    const originCountries = await resolveCountries(row, layout.originColumn);
+    const isCrossing = layout.endColumn === undefined && !isBlank(originCell);
+    if (isCrossing && originCountries.length === 0) return rejectRow(describeInvalidCountry(originCell));
     return {
       isValid: true,
       lineNumber,
       countries,
-      originCountries: await resolveCountries(row, layout.originColumn),
+      originCountries,
       start,
       end,
       isExit: parseDirection(getCell(row, layout.directionColumn)) === 'exit',
