@@ -1,6 +1,16 @@
 import type { ReactNode } from 'react';
-import { Screen, BackHeader } from '@/components/ui';
+import { BackHeader, Screen } from '@/components/ui';
+import { useLedger } from '@/features/days/hooks/use-ledger';
+import { NoTravel } from '@/features/reports/components/NoTravel';
+import { TripExport } from '@/features/reports/components/TripExport';
+import { tripsOf } from '@/features/trips/utils/trips';
 
 export function TripExportScreen(): ReactNode {
-  return <Screen header={<BackHeader title="Trip export" />}>{null}</Screen>;
+  const header = <BackHeader title="Trip export" />;
+  if (tripsOf(useLedger()).length > 0) return <TripExport header={header} />;
+  return (
+    <Screen header={header}>
+      <NoTravel title="No trips to export yet" />
+    </Screen>
+  );
 }

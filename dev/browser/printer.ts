@@ -1,6 +1,9 @@
 import type { Printer } from '@/services/printer/printer.types';
 
-/** A page cannot ask the browser for a PDF's bytes, so this keeps the document as the HTML that a phone prints. */
+/** Browsers have no print-to-file API, so this stand-in assembles the PDF with pdf-lib. */
 export const browserPrinter: Printer = {
-  toPdf: async (html) => new TextEncoder().encode(html),
+  async toPdf(html) {
+    const { convertHtmlToPdf } = await import('./html-to-pdf');
+    return convertHtmlToPdf(html);
+  },
 };

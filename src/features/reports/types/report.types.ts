@@ -1,3 +1,4 @@
+import type { CountryCode } from '@/utils/countries';
 import type { Day, DayRange } from '@/utils/day';
 import type { TaxTest } from './tax.types';
 
@@ -22,4 +23,27 @@ export interface ReportFile {
   range: DayRange;
   name: string;
   bytes: Uint8Array;
+}
+
+/** The past days of a range that have no data. */
+export interface Coverage {
+  gaps: DayRange[];
+  /** The days before `ledger.firstDay`. */
+  beforeRecord: DayRange | null;
+}
+
+/** `trips` has one row per trip; `absences` has one row per absence from a base country. */
+export const TRAVEL_LAYOUTS = ['trips', 'absences'] as const;
+
+export interface TravelQuery extends DayRange {
+  layout: (typeof TRAVEL_LAYOUTS)[number];
+  baseCountry: CountryCode;
+}
+
+export type FileFormat = 'pdf' | 'csv' | 'zip';
+
+/** A formatted headline number, shared by the screens and the PDFs. */
+export interface Figure {
+  label: string;
+  value: string;
 }
