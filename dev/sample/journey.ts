@@ -55,7 +55,11 @@ export function journeyFixes(geo: Geo, legs: readonly Leg[], lastDay: Day, fixes
     const city = leg.silent ? undefined : CITIES[leg.city];
     if (origin && city && origin !== city) {
       const departure = Math.max(localTime(origin, leg.start, 8), (fixes.at(-1)?.timestamp ?? 0) + HOUR_MS);
-      fixes.push(...travelFixes(origin, city, leg.by ?? 'air', departure));
+      const originOffsetMin = geo.offsetAt(origin.lat, origin.lon, departure);
+      for (const fix of travelFixes(origin, city, leg.by ?? 'air', departure)) {
+        // A phone in motion keeps the time zone of its origin until it arrives.
+        fixes.push(fix.speed ? { ...fix, tzOffsetMin: originOffsetMin } : fix);
+      }
     }
     const arrival = (fixes.at(-1)?.timestamp ?? 0) + HOUR_MS;
     for (let day = leg.start; city && day <= leg.end; day += 1) {
