@@ -9,7 +9,7 @@ import {
   type LocationRegion,
 } from 'expo-location';
 import { defineTask, isTaskRegisteredAsync } from 'expo-task-manager';
-import { MINUTE_MS } from '@/utils/day';
+import { HOUR_MS, MINUTE_MS } from '@/utils/day';
 import { createQueue } from '@/utils/queue';
 import type { Clock } from '../clock/clock.types';
 import { phoneClock } from '../clock/phone-clock';
@@ -21,6 +21,9 @@ import { registerTasks, renewUpdates, TASK_NAMES, unregisterTasks } from './regi
 
 /** Below the time limit of a background task: about 10 seconds on iOS and 15 on Android. */
 const SAMPLE_TIMEOUT_MS = 8000;
+const MAX_CACHE_AGE_MS = MINUTE_MS;
+/** No longer than the periodic task's interval, so a position cached before capture started is never saved. */
+const PERIODIC_MAX_CACHE_AGE_MS = HOUR_MS;
 
 /** An error event has null data on iOS and empty data on Android. */
 type UpdatesData = { locations?: LocationObject[] } | null;
@@ -61,22 +64,22 @@ export function createPhoneLocation(clock: Clock): Location {
     ]);
   }
 
-  async function readPosition(): Promise<LocationObject> {
-    // A geofence exit implies a recent cached fix, and iOS may not run a new request in the background.
+  async function readPosition(maxCacheAgeMs: number): Promise<LocationObject> {
+    // The cached position comes first, because iOS may not complete a new request in the background.
     return (
-      (await getLastKnownPositionAsync({ maxAge: MINUTE_MS })) ??
+      (await getLastKnownPositionAsync({ maxAge: maxCacheAgeMs })) ??
       getCurrentPositionAsync({ accuracy: Accuracy.Balanced, mayShowUserSettingsDialog: false })
     );
   }
 
   /** A reading that arrives after the timeout is still dispatched. */
-  async function samplePosition(): Promise<boolean> {
+  async function samplePosition(maxCacheAgeMs: number): Promise<boolean> {
     if (!dispatcher.isEnabled()) return false;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const timeout = new Promise<boolean>((resolve) => {
       timer = setTimeout(() => resolve(false), SAMPLE_TIMEOUT_MS);
     });
-    const sample = readPosition().then(async (reading) => {
+    const sample = readPosition(maxCacheAgeMs).then(async (reading) => {
       // The timeout covers only the OS request. Ending a task during the write could lose the fix.
       clearTimeout(timer);
       await handleReadings([reading]);
@@ -85,24 +88,26 @@ export function createPhoneLocation(clock: Clock): Location {
     return Promise.race([sample.catch(() => false), timeout]).finally(() => clearTimeout(timer));
   }
 
-  async function sampleAndRenew(): Promise<boolean> {
-    const [hasFix] = await Promise.all([samplePosition(), enqueueIgnoringErrors(renewUpdates)]);
+  async function sampleAndRenew(maxCacheAgeMs: number): Promise<boolean> {
+    const [hasFix] = await Promise.all([samplePosition(maxCacheAgeMs), enqueueIgnoringErrors(renewUpdates)]);
     return hasFix;
   }
 
   return {
     ...phoneAccess,
-    samplePosition,
+    samplePosition: () => samplePosition(MAX_CACHE_AGE_MS),
     onFixes(handler) {
       dispatcher.setHandler(handler);
       defineTask<UpdatesData>(TASK_NAMES.updates, ({ data }) => handleReadings(data?.locations ?? []));
       defineTask<GeofenceData>(TASK_NAMES.geofence, async ({ data }) => {
         if (data?.eventType !== GeofencingEventType.Exit) return;
         geofence ??= data.region ?? null;
-        await sampleAndRenew();
+        await sampleAndRenew(MAX_CACHE_AGE_MS);
       });
       defineTask(TASK_NAMES.periodic, async () =>
-        (await sampleAndRenew()) ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed,
+        (await sampleAndRenew(PERIODIC_MAX_CACHE_AGE_MS))
+          ? BackgroundTaskResult.Success
+          : BackgroundTaskResult.Failed,
       );
     },
     start(mode) {

@@ -3,6 +3,7 @@ import type { Core } from '@/features/days/types/core.types';
 import type { Settings } from '@/features/settings/types/settings.types';
 import type { AccessGrant, CaptureMode, LocationAccess } from '@/services/location/location.types';
 import type { Services } from '@/services/services.types';
+import { UserError } from '@/utils/errors';
 import { coalesce, createQueue } from '@/utils/queue';
 import type { TrackingState } from '../types/tracking.types';
 import { getHealth } from '../utils/health';
@@ -20,7 +21,7 @@ export interface TrackingService {
   setOn(isOn: boolean): Promise<void>;
   /** Shows the OS prompt and returns the resulting access. The caller must show the disclosure first. */
   requestAccess(grant: AccessGrant): Promise<LocationAccess>;
-  /** Renews the registrations, and returns whether a fix arrived. */
+  /** Renews the registrations, and returns whether a fix arrived. Rejects if the OS refuses them. */
   restart(): Promise<boolean>;
   /** With `isOn` true, requests the notification permission. Returns whether it is granted. */
   setReminder(isOn: boolean): Promise<boolean>;
@@ -125,6 +126,7 @@ export async function createTracking(core: Core, services: Services): Promise<Tr
     },
     async restart() {
       await applySettings();
+      if (hasStartFailed) throw new UserError('Tracking still couldn’t start. Restart your phone.');
       return location.samplePosition();
     },
     async setReminder(silenceReminder) {

@@ -87,7 +87,7 @@ export function describeHealthIssue(state: TrackingState, clock: Clock): HealthI
         tone: 'danger',
         icon: 'alert-circle',
         title: 'Tracking couldn’t start',
-        message: 'Your phone turned down the request. If it does so again, restart the phone.',
+        message: 'Your phone didn’t let Daymark run in the background, so days may be missed.',
         actionLabel: 'Restart tracking',
         action: 'retry',
       };
