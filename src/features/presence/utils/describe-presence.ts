@@ -1,8 +1,9 @@
 import type { Ledger } from '@/features/days/types/day.types';
 import { homeDayName } from '@/features/days/utils/home-words';
+import type { Day } from '@/utils/day';
 import { formatWeekday, plural } from '@/utils/format';
-import { REQUIRED_DAYS } from './period';
-import { isTodaySpoiled, presenceOf, type Presence } from './presence';
+import { countFullDays, earliestStart, REQUIRED_DAYS } from './period';
+import { isTodaySpoiled, presenceOf } from './presence';
 
 export type PresenceStage = 'not-started' | 'in-progress' | 'qualified' | 'closed';
 
@@ -38,17 +39,18 @@ function allowanceOf(ledger: Ledger): string | null {
   return `${plural(spareDays, `more ${name}`)} still ${spareDays === 1 ? 'fits' : 'fit'} in these 12 months, travel days included.`;
 }
 
-function stageOf({ best, bestHasClosed, qualifiesOn }: Presence): PresenceStage {
-  if (qualifiesOn === null) return 'qualified';
+/** Returns the stage on `day`, which is `ledger.today` or later, from the days that `ledger` has counted. */
+export function getPresenceStage(ledger: Ledger, day: Day): PresenceStage {
+  if (countFullDays(ledger, { start: earliestStart(day), end: day }) >= REQUIRED_DAYS) return 'qualified';
+  const { best } = presenceOf(ledger);
   if (!best) return 'not-started';
-  return bestHasClosed ? 'closed' : 'in-progress';
+  return best.end < day ? 'closed' : 'in-progress';
 }
 
 export function describePresence(ledger: Ledger): PresenceWords {
-  const presence = presenceOf(ledger);
-  const { qualified, daysToGo } = presence;
+  const { qualified, daysToGo } = presenceOf(ledger);
   return {
-    stage: stageOf(presence),
+    stage: getPresenceStage(ledger, ledger.today),
     headline: qualified ? 'Qualified' : `${plural(daysToGo, 'day')} to go`,
     ...outlookOf(ledger),
     allowance: allowanceOf(ledger),

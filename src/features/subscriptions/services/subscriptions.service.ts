@@ -40,7 +40,7 @@ const NEVER_VERIFIED: Entitlement = {
 
 export async function createSubscriptions(
   db: Database,
-  { billing, clock, network }: Services,
+  { billing, clock, network }: Pick<Services, 'billing' | 'clock' | 'network'>,
 ): Promise<SubscriptionsService> {
   const asOfNow = (entitlement: Entitlement): Subscription => ({
     entitlement,

@@ -1,9 +1,14 @@
 import { getRulePath, LINK_PREFIX } from '@/constants/links';
 import type { Ledger } from '@/features/days/types/day.types';
-import { describePresence, type PresenceStage } from '@/features/presence/utils/describe-presence';
+import {
+  describePresence,
+  getPresenceStage,
+  type PresenceStage,
+} from '@/features/presence/utils/describe-presence';
 import { REQUIRED_DAYS } from '@/features/presence/utils/period';
 import { presenceOf } from '@/features/presence/utils/presence';
 import { findLastLocatedDay } from '@/features/trips/utils/trips';
+import type { VisaRule } from '@/features/visas/types/rule.types';
 import type { RuleStatus } from '@/features/visas/types/status.types';
 import { areaFlag } from '@/features/visas/utils/area';
 import {
@@ -13,9 +18,11 @@ import {
   shortStatus,
   URGENCY_TONES,
 } from '@/features/visas/utils/describe-rule';
+import { activeStatuses } from '@/features/visas/utils/rule-status';
 import type { WidgetCount, WidgetVisa } from '@/services/widgets/widgets.types';
 import type { Tone } from '@/theme/colors';
 import { countryName } from '@/utils/countries';
+import type { Day } from '@/utils/day';
 import { formatDay, plural } from '@/utils/format';
 
 const STAGE_TONES: Record<PresenceStage, Tone> = {
@@ -28,7 +35,7 @@ const STAGE_TONES: Record<PresenceStage, Tone> = {
 /** The distance from "A" to the Unicode regional indicator A. */
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 0x41;
 
-export const NO_RULE_PANE: WidgetVisa = {
+const NO_RULE_PANE: WidgetVisa = {
   flag: null,
   emoji: null,
   title: 'Visa deadline',
@@ -51,22 +58,22 @@ function joinSentences(sentences: (string | null)[]): string {
 }
 
 /** Returns a warning once a whole day has passed without a country, or if the best period has closed. */
-function getCountWarning(ledger: Ledger, stage: PresenceStage): string | null {
-  const { today } = ledger;
-  const lastLocatedDay = findLastLocatedDay(ledger)?.day ?? today;
-  if (lastLocatedDay < today - 1) return `As of ${formatDay(lastLocatedDay, today)}`;
+function getCountWarning(ledger: Ledger, day: Day, stage: PresenceStage): string | null {
+  const lastLocatedDay = findLastLocatedDay(ledger)?.day ?? day;
+  if (lastLocatedDay < day - 1) return `As of ${formatDay(lastLocatedDay, day)}`;
   const { best } = presenceOf(ledger);
-  return best && stage === 'closed' ? `Ended ${formatDay(best.end, today)}` : null;
+  return best && stage === 'closed' ? `Ended ${formatDay(best.end, day)}` : null;
 }
 
-export function buildCountPane(ledger: Ledger): WidgetCount {
+/** Builds the pane for `day`. `ledger` must have counted every recorded date before `day`. */
+export function buildCountPane(ledger: Ledger, day: Day): WidgetCount {
   const country = findLastLocatedDay(ledger)?.primaryCountry ?? null;
   const { best, qualified } = presenceOf(ledger);
-  const description = describePresence(ledger);
+  const stage = getPresenceStage(ledger, day);
   const fullDays = best?.fullDays ?? 0;
   const title = country ? countryName(country) : 'No location yet';
-  const headline = description.stage === 'closed' ? 'Period closed' : description.headline;
-  const warning = getCountWarning(ledger, description.stage);
+  const headline = stage === 'closed' ? 'Period closed' : describePresence(ledger).headline;
+  const warning = getCountWarning(ledger, day, stage);
   return {
     flag: country,
     emoji: country && toFlagEmoji(country),
@@ -76,7 +83,7 @@ export function buildCountPane(ledger: Ledger): WidgetCount {
     valueLabel: qualified ? 'full days' : `of ${REQUIRED_DAYS}`,
     caption: qualified ? 'abroad in 12 months' : 'full days abroad',
     warning,
-    tone: STAGE_TONES[description.stage],
+    tone: STAGE_TONES[stage],
     progress: Math.min(1, fullDays / REQUIRED_DAYS),
     summary: joinSentences([title, `${plural(fullDays, 'full day')} abroad`, headline, warning]),
     link: LINK_PREFIX,
@@ -90,7 +97,10 @@ function getDeadlineText(status: RuleStatus): Pick<WidgetVisa, 'detail' | 'date'
   return { detail: 'Last safe day', date: formatDay(status.lastSafeDay, status.today) };
 }
 
-export function buildVisaPane(status: RuleStatus): WidgetVisa {
+/** Builds the pane for the most urgent active rule on `ledger.today`. */
+export function buildVisaPane(ledger: Ledger, rules: readonly VisaRule[]): WidgetVisa {
+  const [status] = activeStatuses(ledger, rules);
+  if (!status) return NO_RULE_PANE;
   const { rule } = status;
   const flag = areaFlag(rule);
   const headline = shortStatus(status);

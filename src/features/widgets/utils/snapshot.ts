@@ -3,11 +3,10 @@ import type { Ledger } from '@/features/days/types/day.types';
 import { ledgerOn } from '@/features/days/utils/ledger';
 import { findLastLocatedDay } from '@/features/trips/utils/trips';
 import type { VisaRule } from '@/features/visas/types/rule.types';
-import { activeStatuses } from '@/features/visas/utils/rule-status';
 import { EMPTY_SNAPSHOT } from '@/services/widgets/empty-snapshot';
 import type { WidgetEntry, WidgetMessage, WidgetSnapshot } from '@/services/widgets/widgets.types';
 import type { Day } from '@/utils/day';
-import { buildCountPane, buildVisaPane, NO_RULE_PANE } from './panes';
+import { buildCountPane, buildVisaPane } from './panes';
 
 /** The number of dates after today that get an entry. */
 const PROJECTED_DAYS = 14;
@@ -29,15 +28,6 @@ const EXPIRED_MESSAGE: WidgetMessage = {
   link: LINK_PREFIX,
 };
 
-function buildEntry(ledger: Ledger, rules: readonly VisaRule[]): WidgetEntry {
-  const [mostUrgent] = activeStatuses(ledger, rules);
-  return {
-    day: ledger.today,
-    count: buildCountPane(ledger),
-    visa: mostUrgent ? buildVisaPane(mostUrgent) : NO_RULE_PANE,
-  };
-}
-
 /**
  * Builds one entry per date with what Home would show if nothing more were recorded by then.
  * No entry is later than `lastPaidDay`.
@@ -45,9 +35,18 @@ function buildEntry(ledger: Ledger, rules: readonly VisaRule[]): WidgetEntry {
 export function buildSnapshot(ledger: Ledger, rules: readonly VisaRule[], lastPaidDay: Day): WidgetSnapshot {
   if (!findLastLocatedDay(ledger)) return EMPTY_SNAPSHOT;
   const lastDay = Math.min(ledger.today + PROJECTED_DAYS, lastPaidDay);
-  const entries = [buildEntry(ledger, rules)];
-  for (let day = ledger.today + 1; day <= lastDay; day += 1) {
-    entries.push(buildEntry(ledgerOn(ledger, day), rules));
+  const lastResolvedDay = ledger.resolved.at(-1)?.day ?? ledger.today;
+  const entries: WidgetEntry[] = [];
+  let countedLedger = ledger;
+  for (let day = ledger.today; day <= lastDay; day += 1) {
+    const projectedLedger = day === ledger.today ? ledger : ledgerOn(ledger, day);
+    // Counting scans the whole history, and its result cannot change after `lastResolvedDay`.
+    if (day <= lastResolvedDay) countedLedger = projectedLedger;
+    entries.push({
+      day,
+      count: buildCountPane(countedLedger, day),
+      visa: buildVisaPane(projectedLedger, rules),
+    });
   }
   return { entries, message: EXPIRED_MESSAGE };
 }
