@@ -5,7 +5,7 @@ import { makeStyles } from '@/theme/use-theme';
 
 const CALENDAR_ROWS = [
   ['PT', 'PT', 'PT', 'ES'],
-  ['ES', 'JP', 'JP', 'JP'],
+  ['ES', 'TH', 'TH', 'TH'],
 ];
 
 /** A file that turns into calendar days. */

@@ -59,7 +59,7 @@ export const SOURCE_GUIDES: SourceGuide[] = [
   {
     icon: 'grid-outline',
     title: 'Spreadsheet',
-    detail: 'Your own log, or a Daymark trip export',
+    detail: 'Your own log, or a trip export',
     steps: [
       'Give each stay a row with its country, first day and last day.',
       'Save it as “CSV UTF-8” in Excel, or export it as CSV from Google Sheets or Numbers.',

@@ -48,6 +48,23 @@ async function findRepeats(sql: Sql, points: readonly Point[]): Promise<Interval
   return repeats;
 }
 
+/**
+ * Omits stays that are stored or were imported before. A stored stay that overlaps a new one is added again,
+ * because rows of one file add to each other whereas a later batch replaces an earlier one.
+ */
+async function selectStaysToAdd(sql: Sql, stays: readonly StayDraft[]): Promise<StayDraft[]> {
+  const storedKeys = new Set((await staysTable.select(sql)).map(stayKey));
+  const importedKeys = new Set((await batchesTable.select(sql)).flatMap((batch) => batch.stayKeys));
+  const isStored = (stay: StayDraft): boolean => storedKeys.has(stayKey(stay));
+  const isNew = (stay: StayDraft): boolean => !isStored(stay) && !importedKeys.has(stayKey(stay));
+
+  const uniqueStays = [...new Map(stays.map((stay) => [stayKey(stay), stay])).values()];
+  const newStays = uniqueStays.filter(isNew);
+  const overlapsNewStay = ({ start, end }: StayDraft): boolean =>
+    newStays.some((other) => other.start < end && other.end > start);
+  return uniqueStays.filter((stay) => isNew(stay) || (isStored(stay) && overlapsNewStay(stay)));
+}
+
 async function addDraft(
   sql: Sql,
   core: Core,
@@ -61,11 +78,13 @@ async function addDraft(
     addedPoints += await addPoints(sql, page);
     await onProgress?.((from + page.length) / points.length);
   }
-  const fresh = new Map(stays.map((stay) => [stayKey(stay), { ...stay, batchId }]));
-  for (const stay of await staysTable.select(sql)) fresh.delete(stayKey(stay));
-  for (const batch of await batchesTable.select(sql)) for (const key of batch.stayKeys) fresh.delete(key);
-  await appendStays(sql, core, [...fresh.values()]);
-  return { addedPoints, addedStays: fresh.size };
+  const staysToAdd = await selectStaysToAdd(sql, stays);
+  await appendStays(
+    sql,
+    core,
+    staysToAdd.map((stay) => ({ ...stay, batchId })),
+  );
+  return { addedPoints, addedStays: staysToAdd.length };
 }
 
 export function addsNothing({ addedPoints, addedStays }: Additions): boolean {

@@ -32,14 +32,24 @@ function summarizeDevice({ device, points }: DevicePoints): DeviceSummary {
   return { device, points, range, countries: [...countries] };
 }
 
-function toChoice({ device, range, countries }: DeviceSummary, index: number): Choice {
+const getFormFactorLabel = ({ device }: DeviceSummary): string =>
+  FORM_FACTOR_LABELS.get(device.formFactor) ?? 'Device';
+
+/** Returns "Phone", or "Phone 2" when `allDevices` has several of that form factor. */
+function getDeviceLabel(summary: DeviceSummary, allDevices: readonly DeviceSummary[]): string {
+  const label = getFormFactorLabel(summary);
+  const similarDevices = allDevices.filter((other) => getFormFactorLabel(other) === label);
+  return similarDevices.length > 1 ? `${label} ${similarDevices.indexOf(summary) + 1}` : label;
+}
+
+function toChoice({ device, range, countries }: DeviceSummary, title: string): Choice {
   const countriesText =
     countries.length > 2
       ? plural(countries.length, 'country', 'countries')
       : formatList(countries.map(countryName));
   return {
     value: device.tag,
-    title: `${FORM_FACTOR_LABELS.get(device.formFactor) ?? 'Device'} ${index + 1}`,
+    title,
     detail: `${formatRange(range)}\n${countriesText}`.trim(),
   };
 }
@@ -71,7 +81,7 @@ export async function selectDevicePoints(
     kind: 'multiple',
     title: 'Which devices did you carry?',
     detail: `This history mixes ${rankedDevices.length} devices. Leave out any that stayed behind or that someone else used.`,
-    choices: rankedDevices.map(toChoice),
+    choices: rankedDevices.map((summary) => toChoice(summary, getDeviceLabel(summary, rankedDevices))),
     defaultValues: getDefaultDevices(rankedDevices).map(({ device }) => device.tag),
   });
   return rankedDevices

@@ -59,6 +59,12 @@ function parseCountry(text: string): CountryCode | null {
   return findCountry(name) ?? ALPHA_3_TO_ALPHA_2.get(name.toUpperCase()) ?? null;
 }
 
+/** Accepts a name with its qualifier last, as in "Korea, Republic of" or "Samoa (American)". */
+function parseInvertedName(text: string): CountryCode | null {
+  const [name, qualifier, ...rest] = text.split(/[,(]/);
+  return qualifier && rest.length === 0 ? findCountry(`${qualifier} ${name}`) : null;
+}
+
 /** Within an address, a code is more likely a state or an airport: "Los Angeles, CA", "Frankfurt (FRA)". */
 function parseAddressPart(text: string): CountryCode | null {
   const part = text.replace(')', '').trim();
@@ -68,7 +74,7 @@ function parseAddressPart(text: string): CountryCode | null {
 
 /** Returns the countries in a cell such as "FR", "Paris, France", "France (Paris)" or "France / Spain". */
 export function parseCountries(cell: string): CountryCode[] {
-  const country = parseCountry(cell);
+  const country = parseCountry(cell) ?? parseInvertedName(cell);
   if (country) return [country];
 
   const listItems = cell.split(/[;/|+>→]/).map(parseCountry);
