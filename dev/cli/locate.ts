@@ -1,5 +1,6 @@
 /** Prints the country of each row of a CSV with `lat` and `lon` columns, or `-` for international waters. */
 import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
 import Papa from 'papaparse';
 import { loadGeo } from '@/features/geo/services/geo.service';
 import type { Position } from '@/features/geo/utils/distance';
@@ -69,7 +70,8 @@ function readPositions(text: string): Position[] {
 
 async function main(path: string | undefined): Promise<void> {
   if (!path) throw new Error('Usage: npm run -s locate -- FILE.csv');
-  const positions = readPositions(await readFile(path, 'utf8'));
+  // npm runs scripts in the project root, and passes the caller's working directory as INIT_CWD.
+  const positions = readPositions(await readFile(resolve(process.env.INIT_CWD ?? '.', path), 'utf8'));
   const geo = await loadGeo(nodeAssets);
   process.stdout.write(positions.map(({ lat, lon }) => `${geo.countryAt(lat, lon) ?? '-'}\n`).join(''));
 }

@@ -1,10 +1,11 @@
 import { MINUTE_MS } from './day';
 
 /**
- * Gives a zone's minutes east of UTC at any instant; the device's present zone when none is named.
+ * Creates a function that returns the UTC offset in minutes of `timeZone` (default: the device's current
+ * zone) at an instant. Throws a RangeError if the system does not support `timeZone`.
  * Hermes caches the zone behind `Date`, but a new formatter asks the OS again.
  */
-export function zoneOffsetReader(timeZone?: string): (instant: number) => number {
+export function createZoneOffsetReader(timeZone?: string): (instant: number) => number {
   const formatter = new Intl.DateTimeFormat('en-US', {
     timeZone,
     hour12: false,
@@ -17,6 +18,7 @@ export function zoneOffsetReader(timeZone?: string): (instant: number) => number
   return (instant) => {
     const fields = formatter.format(instant).match(/\d+/g) ?? [];
     const [month = NaN, date = NaN, year = NaN, hour = NaN, minute = NaN] = fields.map(Number);
+    // Some engines format midnight as hour 24.
     return Date.UTC(year, month - 1, date, hour % 24, minute) / MINUTE_MS - Math.floor(instant / MINUTE_MS);
   };
 }

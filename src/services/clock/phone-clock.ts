@@ -1,7 +1,7 @@
-import { zoneOffsetReader } from '@/utils/zone-offset';
+import { createZoneOffsetReader } from '@/utils/zone-offset';
 import type { Clock } from './clock.types';
 
 export const phoneClock: Clock = {
   now: () => Date.now(),
-  readZone: () => zoneOffsetReader(),
+  readZone: () => createZoneOffsetReader(),
 };

@@ -1,25 +1,24 @@
 import type { CountryCode } from '@/utils/countries';
+import type { Region } from '../types/region.types';
 import { openFile, readAscii } from '../utils/bytes';
 import { METRES_PER_LAT, metresPerLon } from '../utils/distance';
 import {
+  BLOCK_INDEX_OFFSET,
+  BLOCK_SHIFT,
+  BLOCK_SIZE,
+  BLOCKS_OFFSET,
+  BLOCKS_PER_ROW,
   BOUNDARIES_SIGNATURE,
-  GRID_AT,
   LABEL_BYTES,
-  LABELS_AT,
+  LABELS_OFFSET,
   MAX_LABELS,
   SEA_LABEL,
 } from '../utils/file-format';
 import { CELL_SHIFT, CELL_UNITS, GRID_SIZE, gridX, gridY, UNITS_PER_LAT, UNITS_PER_LON } from '../utils/grid';
 import { MixedCells } from './mixed-cells';
 
-export interface Region {
-  country: CountryCode;
-  /** An IANA time zone name. */
-  zone: string;
-}
-
 /** A wider circle is searched only this far, which bounds the work for a fix with an absurd accuracy. */
-export const MAX_RADIUS_M = 200_000;
+const MAX_RADIUS_M = 200_000;
 
 const NO_COUNTRIES: readonly CountryCode[] = Object.freeze([]);
 const METRES_PER_Y = METRES_PER_LAT / UNITS_PER_LAT;
@@ -41,7 +40,7 @@ export class Boundaries {
     const y = gridY(lat);
     const column = x >> CELL_SHIFT;
     const row = y >> CELL_SHIFT;
-    return this.regionIn(this.entry(column, row), x - column * CELL_UNITS, y - row * CELL_UNITS);
+    return this.regionIn(this.readEntry(column, row), x - column * CELL_UNITS, y - row * CELL_UNITS);
   }
 
   /**
@@ -63,7 +62,7 @@ export class Boundaries {
     let reached = NO_COUNTRIES;
     for (let row = south; row <= north; row++) {
       for (let column = west; column <= east; column++) {
-        const entry = this.entry((column + GRID_SIZE) % GRID_SIZE, row);
+        const entry = this.readEntry((column + GRID_SIZE) % GRID_SIZE, row);
         const x = centreX - column * CELL_UNITS;
         const y = centreY - row * CELL_UNITS;
         const nearX = intoCell(x);
@@ -86,8 +85,12 @@ export class Boundaries {
     return reached.length === 0 ? reached : excluding(reached, this.regionAt(lat, lon));
   }
 
-  private entry(column: number, row: number): number {
-    return this.view.getUint16(GRID_AT + (row * GRID_SIZE + column) * 2, true);
+  private readEntry(column: number, row: number): number {
+    const gridBlockIndex = (row >> BLOCK_SHIFT) * BLOCKS_PER_ROW + (column >> BLOCK_SHIFT);
+    const storedBlockIndex = this.view.getUint16(BLOCK_INDEX_OFFSET + gridBlockIndex * 2, true);
+    const entryIndex =
+      (storedBlockIndex * BLOCK_SIZE + (row % BLOCK_SIZE)) * BLOCK_SIZE + (column % BLOCK_SIZE);
+    return this.view.getUint16(BLOCKS_OFFSET + entryIndex * 2, true);
   }
 
   private regionIn(entry: number, x: number, y: number): Region | null {
@@ -100,7 +103,7 @@ export class Boundaries {
   }
 
   private readRegion(label: number): Region {
-    const text = readAscii(this.bytes, LABELS_AT + label * LABEL_BYTES, LABEL_BYTES);
+    const text = readAscii(this.bytes, LABELS_OFFSET + label * LABEL_BYTES, LABEL_BYTES);
     return { country: text.slice(0, 2), zone: text.slice(2).trimEnd() };
   }
 }

@@ -2,7 +2,7 @@ import type { Assets } from '@/services/assets/assets.types';
 import type { Geo } from '../types/geo.types';
 import { Airports } from './airports';
 import { Boundaries } from './boundaries';
-import { nauticalOffset, ZoneOffsets } from './zone-offsets';
+import { getNauticalOffset, ZoneOffsets } from './zone-offsets';
 
 export async function loadGeo(assets: Assets): Promise<Geo> {
   const [boundaryBytes, airportBytes] = await Promise.all([
@@ -18,7 +18,7 @@ export async function loadGeo(assets: Assets): Promise<Geo> {
     countriesNear: (lat, lon, radiusM) => boundaries.countriesNear(lat, lon, radiusM),
     offsetAt(lat, lon, instant) {
       const region = boundaries.regionAt(lat, lon);
-      return (region && offsets.at(region.zone, instant)) ?? nauticalOffset(lon);
+      return (region && offsets.getOffset(region.zone, instant)) ?? getNauticalOffset(lon);
     },
     isNearAirport: (lat, lon) => airports.isNear(lat, lon),
   };

@@ -1,4 +1,4 @@
-import { BOX_SHIFT, CELL_OFFSETS_AT, LINE_HEADER_BYTES, MAX_LABELS } from '../utils/file-format';
+import { BOX_SHIFT, CELL_TABLE_POINTER_OFFSET, LINE_HEADER_BYTES, MAX_LABELS } from '../utils/file-format';
 
 /** A circle in a cell's own units, which differ in length on the two axes. */
 export interface CellCircle {
@@ -15,18 +15,21 @@ export interface CellCircle {
  * carries the set on its two sides.
  */
 export class MixedCells {
+  private readonly tableOffset: number;
   private cursor = 0;
 
   constructor(
     private readonly bytes: Uint8Array,
     private readonly view: DataView,
-  ) {}
+  ) {
+    this.tableOffset = view.getUint32(CELL_TABLE_POINTER_OFFSET, true);
+  }
 
   /** Comes in from the west with the cell's default label, and changes sides at each line on the way. */
   labelAt(entry: number, x: number, y: number): number {
     const { bytes } = this;
-    const start = this.startOf(entry);
-    const end = this.startOf(entry + 1);
+    const start = this.readCellOffset(entry);
+    const end = this.readCellOffset(entry + 1);
     const boxX = x >> BOX_SHIFT;
     const boxY = y >> BOX_SHIFT;
     let inside = 1 << bytes[start + 1]!;
@@ -42,8 +45,8 @@ export class MixedCells {
   /** The labels on both sides of every line that the circle touches; null when it touches none. */
   labelsTouched(entry: number, circle: CellCircle): number[] | null {
     const { bytes } = this;
-    const start = this.startOf(entry);
-    const end = this.startOf(entry + 1);
+    const start = this.readCellOffset(entry);
+    const end = this.readCellOffset(entry + 1);
     const south = boxOf(circle.y - circle.radiusM / circle.metresPerY);
     const north = boxOf(circle.y + circle.radiusM / circle.metresPerY);
     const west = boxOf(circle.x - circle.radiusM / circle.metresPerX);
@@ -98,8 +101,8 @@ export class MixedCells {
     return false;
   }
 
-  private startOf(entry: number): number {
-    return this.view.getUint32(CELL_OFFSETS_AT + (entry - MAX_LABELS) * 4, true);
+  private readCellOffset(entry: number): number {
+    return this.view.getUint32(this.tableOffset + (entry - MAX_LABELS) * 4, true);
   }
 
   private label(start: number, index: number): number {

@@ -1,75 +1,68 @@
 import { DAY_MS, MINUTE_MS } from '@/utils/day';
+import { createZoneOffsetReader } from '@/utils/zone-offset';
 import { ZONE_ALIASES } from '../utils/zone-aliases';
 
-/** Short enough that no zone changes its offset twice within it. The closest two changes are a week apart. */
-const SPAN_MS = 6 * DAY_MS;
+/** An interval holds at most one offset transition: the closest two in any zone are about 7 days apart. */
+const INTERVAL_MS = 6 * DAY_MS;
 
-interface Span {
-  before: number;
-  changeAt: number;
-  after: number;
+interface Interval {
+  startOffset: number;
+  transitionInstant: number;
+  endOffset: number;
 }
 
-interface Zone {
-  format: Intl.DateTimeFormat;
-  spans: Map<number, Span>;
+interface ZoneCache {
+  readOffset: (instant: number) => number;
+  intervals: Map<number, Interval>;
 }
 
-/** The offset that ships keep: an hour for each 15 degrees of longitude. */
-export function nauticalOffset(lon: number): number {
+/** Returns the UTC offset in minutes of the nautical time zone: one hour per 15 degrees of `lon`. */
+export function getNauticalOffset(lon: number): number {
   return Math.floor(lon / 15 + 0.5) * 60;
 }
 
-/** UTC offsets from the phone's zone rules. Intl is slow, so each span of time is asked about only once. */
+/** UTC offsets from the system's time zone database, cached per interval because Intl calls are slow. */
 export class ZoneOffsets {
-  private readonly zones = new Map<string, Zone | null>();
+  private readonly caches = new Map<string, ZoneCache | null>();
 
-  /** Minutes east of UTC; null when the phone knows the zone by neither of its names. */
-  at(name: string, instant: number): number | null {
-    let zone = this.zones.get(name);
-    if (zone === undefined) this.zones.set(name, (zone = openZone(name)));
-    if (zone === null) return null;
+  /** Returns minutes east of UTC, or null if the system supports neither `timeZone` nor its alias. */
+  getOffset(timeZone: string, instant: number): number | null {
+    let cache = this.caches.get(timeZone);
+    if (cache === undefined) {
+      cache = createZoneCache(timeZone);
+      this.caches.set(timeZone, cache);
+    }
+    if (cache === null) return null;
 
-    const index = Math.floor(instant / SPAN_MS);
-    let span = zone.spans.get(index);
-    if (span === undefined) zone.spans.set(index, (span = measureSpan(zone, index)));
-    return instant < span.changeAt ? span.before : span.after;
+    const index = Math.floor(instant / INTERVAL_MS);
+    let interval = cache.intervals.get(index);
+    if (interval === undefined) {
+      interval = computeInterval(cache, index);
+      cache.intervals.set(index, interval);
+    }
+    return instant < interval.transitionInstant ? interval.startOffset : interval.endOffset;
   }
 }
 
-function openZone(timeZone: string): Zone | null {
+function createZoneCache(timeZone: string): ZoneCache | null {
   try {
-    const format = new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hour12: false,
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    });
-    return { format, spans: new Map() };
+    return { readOffset: createZoneOffsetReader(timeZone), intervals: new Map() };
   } catch {
     const alias = ZONE_ALIASES[timeZone];
-    return alias ? openZone(alias) : null;
+    return alias ? createZoneCache(alias) : null;
   }
 }
 
-function measureSpan({ format, spans }: Zone, index: number): Span {
-  let early = index * SPAN_MS;
-  let late = early + SPAN_MS;
-  const before = spans.get(index - 1)?.after ?? readOffset(format, early);
-  const after = spans.get(index + 1)?.before ?? readOffset(format, late);
-  while (before !== after && late - early > MINUTE_MS) {
-    const middle = Math.floor((early + late) / 2 / MINUTE_MS) * MINUTE_MS;
-    if (readOffset(format, middle) === before) early = middle;
-    else late = middle;
+/** Reads the offsets at both ends of interval `index`, and finds any transition by binary search. */
+function computeInterval({ readOffset, intervals }: ZoneCache, index: number): Interval {
+  let low = index * INTERVAL_MS;
+  let high = low + INTERVAL_MS;
+  const startOffset = intervals.get(index - 1)?.endOffset ?? readOffset(low);
+  const endOffset = intervals.get(index + 1)?.startOffset ?? readOffset(high);
+  while (startOffset !== endOffset && high - low > MINUTE_MS) {
+    const middle = Math.floor((low + high) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (readOffset(middle) === startOffset) low = middle;
+    else high = middle;
   }
-  return { before, changeAt: late, after };
-}
-
-function readOffset(format: Intl.DateTimeFormat, instant: number): number {
-  const [month, date, year, hour, minute] = format.format(instant).match(/\d+/g)!.map(Number);
-  // Some engines write midnight as hour 24.
-  return (Date.UTC(year!, month! - 1, date, hour! % 24, minute) - instant) / MINUTE_MS;
+  return { startOffset, transitionInstant: high, endOffset };
 }

@@ -10,9 +10,15 @@ export const MAX_LABELS = 512;
 /** A label is a country code and a zone name, padded with spaces. */
 export const LABEL_BYTES = 34;
 export const SEA_LABEL = 0;
-export const LABELS_AT = HEADER_BYTES;
-export const GRID_AT = LABELS_AT + MAX_LABELS * LABEL_BYTES;
-export const CELL_OFFSETS_AT = GRID_AT + GRID_SIZE * GRID_SIZE * 2;
+/** The uint32 at this offset points to the table of mixed-cell offsets. */
+export const CELL_TABLE_POINTER_OFFSET = HEADER_BYTES;
+export const LABELS_OFFSET = CELL_TABLE_POINTER_OFFSET + 4;
+/** The grid is stored as square blocks of entries. Identical blocks are stored once. */
+export const BLOCK_SHIFT = 2;
+export const BLOCK_SIZE = 1 << BLOCK_SHIFT;
+export const BLOCKS_PER_ROW = GRID_SIZE / BLOCK_SIZE;
+export const BLOCK_INDEX_OFFSET = LABELS_OFFSET + MAX_LABELS * LABEL_BYTES;
+export const BLOCKS_OFFSET = BLOCK_INDEX_OFFSET + BLOCKS_PER_ROW * BLOCKS_PER_ROW * 2;
 /** A line starts with its box (south, north, west, east) and the length of the rest, a byte each. */
 export const LINE_HEADER_BYTES = 5;
 export const BOX_SHIFT = CELL_SHIFT - 8;

@@ -3,7 +3,7 @@
  * its south-west corner.
  */
 export const GRID_SIZE = 512;
-export const CELL_SHIFT = 14;
+export const CELL_SHIFT = 13;
 export const CELL_UNITS = 1 << CELL_SHIFT;
 export const GRID_UNITS = GRID_SIZE * CELL_UNITS;
 
