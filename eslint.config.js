@@ -65,7 +65,14 @@ module.exports = defineConfig([
     files: ['app/**', 'src/**'],
     rules: {
       'no-console': 'error',
-      'no-restricted-globals': ['error', { name: '__DEV__', message: 'The dev entry hands stand-ins in.' }],
+      'no-restricted-globals': [
+        'error',
+        { name: '__DEV__', message: 'The dev entry hands stand-ins in.' },
+        ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
+          name,
+          message: 'The app makes no network requests.',
+        })),
+      ],
       'no-restricted-properties': [
         'error',
         ...localTimeGetters.map((property) => ({
