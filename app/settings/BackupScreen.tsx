@@ -47,7 +47,7 @@ export function BackupScreen(): ReactNode {
         <Section
           caption="What goes in"
           aside={summary.dateRange ? formatRange(summary.dateRange) : undefined}
-          footnote="These and your settings go into one ZIP file. It isn’t encrypted, so anyone who has it can see where you’ve been."
+          footnote="These and your settings go into one ZIP file. It isn’t encrypted, so anyone who has it can see your travels."
         >
           <RowCountsCard rowCounts={summary.rowCounts} />
         </Section>

@@ -61,7 +61,7 @@ export function DeleteAllScreen(): ReactNode {
           status &&
           (status.lastBackupDay === null
             ? 'You haven’t made a backup, so this is the only copy of your history.'
-            : `Only a backup saved outside Daymark can bring it back. You last made one on ${formatDay(status.lastBackupDay)}.`)
+            : `Your last backup was on ${formatDay(status.lastBackupDay)}. Only a copy saved outside Daymark can bring your history back.`)
         }
       >
         <Button
@@ -73,10 +73,7 @@ export function DeleteAllScreen(): ReactNode {
           onPress={() => navigation.navigate('Backup')}
         />
       </Banner>
-      <Section
-        caption="What is deleted"
-        footnote="Your subscription stays, and so do files you have saved elsewhere."
-      >
+      <Section caption="What is deleted" footnote="Your subscription and files saved elsewhere stay.">
         <RowGroup>
           {DELETED_CATEGORIES.map((row) => (
             <Row key={row.title} tone="neutral" {...row} />

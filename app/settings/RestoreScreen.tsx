@@ -11,8 +11,8 @@ import { useRuntime } from '../runtime/runtime.provider';
 import { useDataReplacement } from './use-data-replacement';
 
 const STEPS = [
-  { title: 'Choose your backup', detail: 'A ZIP file named daymark-backup, with its date.' },
-  { title: 'See what it holds', detail: 'Daymark checks every record and compares it with this phone.' },
+  { title: 'Choose your backup', detail: 'Its name starts with daymark-backup.' },
+  { title: 'See what it holds', detail: 'Daymark checks every record first.' },
   { title: 'Restore it', detail: 'Nothing changes until you confirm.' },
 ];
 
@@ -85,7 +85,7 @@ export function RestoreScreen(): ReactNode {
         <PageIntro
           art={<IconTile name="arrow-undo-outline" size={56} />}
           title="Bring your history back"
-          message="A backup from any phone works here, iPhone or Android."
+          message="Backups from iPhone and Android both work."
         />
       )}
       <Steps steps={STEPS} />

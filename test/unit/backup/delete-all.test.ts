@@ -98,6 +98,16 @@ test('scheduled and delivered notifications are removed', async () => {
   expect([...notifier.pending.values(), ...notifier.shown]).toEqual([]);
 });
 
+test('the widget snapshot no longer contains travel data', async () => {
+  const app = await openPopulatedApp();
+  await app.services.location.emit(BERLIN);
+  expect(JSON.stringify(app.services.widgets.snapshot)).toContain('Germany');
+
+  await deleteAllData(app, app.services);
+
+  expect(JSON.stringify(app.services.widgets.snapshot)).not.toMatch(/Germany|Schengen/);
+});
+
 test('a failed transaction keeps the data and restarts capture', async () => {
   const app = await openPopulatedApp({ sqlite: createFailingSqlite() });
   const expected = await getUserDataSnapshot(app);

@@ -31,7 +31,7 @@ export function RestorePreview({ backup, currentData }: Props): ReactNode {
       <Banner
         tone={isDestructive ? 'warning' : 'accent'}
         title={isDestructive ? 'This replaces what’s on this phone' : 'Ready to restore'}
-        message={describeRestore(backup, { ...currentData, settings }).join(' ')}
+        message={describeRestore(backup, { ...currentData, settings }).join('\n\n')}
       />
       <Section caption="What it holds" footnote="Your subscription and past reports stay as they are.">
         <RowCountsCard

@@ -27,7 +27,8 @@ export async function restoreBackup(
       await onProgress?.((INSERTION_FRACTION * (index + 1)) / backup.pointFileNames.length);
     }
     for (const key of JSON_TABLE_KEYS) await JSON_TABLES[key].insertRows(sql, backup.rowsByTable[key]);
-    await refreshTraces(sql);
+    // The points were thinned at capture, and a second pass could drop more of them.
+    await refreshTraces(sql, { skipThinning: true });
     await lastBackupAtState.write(sql, backup.createdAt);
   });
   await reload().catch(() => {

@@ -63,12 +63,13 @@ async function retrace(
   sql: Sql,
   stale: DayRange,
   mode: TimeZoneMode,
+  skipThinning: boolean,
 ): Promise<{ patch: TracePatch; rippled: Day }> {
   const points = await readUtcDays(sql, pad(stale, 2 * VERDICT_REACH));
   const changed = rejudge(points, stale);
   await pointsTable.insert(sql, changed, 'REPLACE');
 
-  const retainedPoints = await thinPoints(sql, points, pad(stale, VERDICT_REACH));
+  const retainedPoints = skipThinning ? points : await thinPoints(sql, points, pad(stale, VERDICT_REACH));
   const { start, end } = pad(stale, VERDICT_REACH + 1);
   const traces = traceDays(retainedPoints, mode).filter(({ day }) => day >= start && day <= end);
   await daysTable.remove(sql, 'WHERE day BETWEEN ? AND ?', [start, end]);
@@ -80,7 +81,7 @@ async function retrace(
 }
 
 /** Brings verdicts and traces up to date with the points, and says what it rewrote. */
-export async function refreshTraces(sql: Sql): Promise<TracePatch[]> {
+export async function refreshTraces(sql: Sql, { skipThinning = false } = {}): Promise<TracePatch[]> {
   const { timeZoneMode } = await readSettings(sql);
   if ((await tracedBy.read(sql)) !== timeZoneMode) {
     await markStale(sql);
@@ -91,7 +92,7 @@ export async function refreshTraces(sql: Sql): Promise<TracePatch[]> {
   for (let { start, end } of toRanges(staleDays, 4 * VERDICT_REACH)) {
     while (start <= end) {
       const passEnd = Math.min(end, start + DAYS_PER_PASS - 1);
-      const { patch, rippled } = await retrace(sql, { start, end: passEnd }, timeZoneMode);
+      const { patch, rippled } = await retrace(sql, { start, end: passEnd }, timeZoneMode, skipThinning);
       patches.push(patch);
       // A verdict rests on the ones before it, so a change is followed forward until it dies out.
       end = Math.max(end, rippled);
