@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { BackHeader, Row, RowGroup, Screen, Section } from '@/components/ui';
 import { PresetList } from '@/features/visas/components/PresetList';
+import { PRESETS } from '@/features/visas/constants/presets';
 
 export function VisaPresetsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -16,13 +17,13 @@ export function VisaPresetsScreen(): ReactNode {
         />
       </RowGroup>
       <Section caption="Visitor limits" aside="For a US passport">
-        <PresetList purpose="stay" />
+        <PresetList presets={PRESETS.filter((preset) => preset.purpose === 'stay')} />
       </Section>
       <Section
         caption="Tax residence"
         footnote="Rules change, and yours may differ. You can edit any of these. This isn’t legal advice."
       >
-        <PresetList purpose="tax" />
+        <PresetList presets={PRESETS.filter((preset) => preset.purpose === 'tax')} />
       </Section>
     </Screen>
   );

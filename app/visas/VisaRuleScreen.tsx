@@ -23,7 +23,7 @@ function RuleDetail({ rule }: { rule: VisaRule }): ReactNode {
   const ledger = useLedger();
   const plans = usePlans();
   const status = ruleStatus(ledger, rule);
-  const { checks, forecast } = getRuleOutlook(ledger, status, plans);
+  const { reviews, forecast } = getRuleOutlook(ledger, status, plans);
   return (
     <Screen
       wide
@@ -45,9 +45,9 @@ function RuleDetail({ rule }: { rule: VisaRule }): ReactNode {
             {!status.inArea && <EarliestEntryCard status={status} />}
             <UsageChart status={status} forecast={forecast} />
             {rule.active && (
-              <PlansCard checks={checks} defaultCountry={rule.zone ? undefined : rule.countryCodes[0]} />
+              <PlansCard reviews={reviews} defaultCountry={rule.zone ? undefined : rule.countryCodes[0]} />
             )}
-            {rule.active && <RuleAlerts />}
+            {rule.active && <RuleAlerts ruleId={rule.id} />}
           </>
         }
         right={

@@ -1,18 +1,30 @@
 import type { ReactNode } from 'react';
-import { Card, CardHeader, Icon, Inline, Row, RowGroup, Stack, Text, type IconName } from '@/components/ui';
+import {
+  Banner,
+  Card,
+  CardHeader,
+  Divider,
+  Icon,
+  Inline,
+  Row,
+  RowGroup,
+  Stack,
+  Text,
+  type IconName,
+} from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
 import { isForeign } from '@/features/days/utils/foreign';
 import { useRules } from '@/features/visas/hooks/use-visas';
 import { TONES } from '@/theme/colors';
 import type { DayRange } from '@/utils/day';
-import type { PlanCheck } from '../types/check.types';
+import type { PlanReview } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
-import { describeRuleCheck, VERDICT_TONES } from '../utils/describe-check';
+import { describeEarlierDeadline, describeRuleCheck, VERDICT_TONES } from '../utils/describe-check';
 import { describePlanImpact } from '../utils/describe-impact';
-import { listDateOptions, type DateOption } from '../utils/describe-suggestions';
-import { checkPlan, getRuleVerdict } from '../utils/plan-check';
+import { describeLongestVersion, listDateOptions, type DateOption } from '../utils/describe-suggestions';
+import { getRuleVerdict } from '../utils/plan-check';
+import { reviewPlan } from '../utils/plan-review';
 import { createSchedules } from '../utils/schedule';
-import { suggestAlternatives } from '../utils/suggestions';
 import { MissingRuleBanner } from './MissingRuleBanner';
 import { PresenceImpactCard } from './PresenceImpactCard';
 import { getVerdictIcon, VerdictPill } from './VerdictPill';
@@ -29,14 +41,14 @@ const OPTION_ICONS: Record<DateOption['kind'], IconName> = {
   move: 'calendar-outline',
 };
 
-function RuleChecksCard({ check, note }: { check: PlanCheck; note: string }): ReactNode {
+function RuleChecksCard({ review }: { review: PlanReview }): ReactNode {
   const { today } = useLedger();
   return (
     <Card testID="plan-check" aria-live="polite">
       <CardHeader icon="id-card-outline" caption="Your rules">
-        <VerdictPill check={check} />
+        <VerdictPill check={review} />
       </CardHeader>
-      {check.ruleChecks.map((ruleCheck) => {
+      {review.ruleChecks.map((ruleCheck) => {
         const verdict = getRuleVerdict(ruleCheck);
         return (
           <Inline key={ruleCheck.rule.id} gap={10} align="flex-start">
@@ -48,7 +60,11 @@ function RuleChecksCard({ check, note }: { check: PlanCheck; note: string }): Re
           </Inline>
         );
       })}
-      {note ? <Text variant="small">{note}</Text> : null}
+      <Divider />
+      <Text variant="small">
+        {describeLongestVersion(review)}
+        {review.plan.start < today && ' This trip has started, so recorded days replace planned ones.'}
+      </Text>
     </Card>
   );
 }
@@ -57,19 +73,20 @@ function RuleChecksCard({ check, note }: { check: PlanCheck; note: string }): Re
 export function PlanPreview({ plan, otherPlans, onChangeDates }: Props): ReactNode {
   const ledger = useLedger();
   const rules = useRules();
-  const schedules = createSchedules(ledger, rules, [...otherPlans, plan]);
-  const check = checkPlan(schedules, plan);
-  const suggestions = suggestAlternatives(schedules, check);
-  const options = listDateOptions(check, suggestions, ledger.today);
-  const notes = [
-    plan.start < ledger.today && 'This trip has started, so recorded days replace planned ones.',
-    suggestions.latestEnd === plan.end && 'This is the longest version that fits.',
-    suggestions.latestEndLeavingToday === null && 'No shorter version fits from this first day.',
-  ];
+  const review = reviewPlan(createSchedules(ledger, rules, [...otherPlans, plan]), plan);
+  const { verdict, earlierDeadline } = review;
+  const options = listDateOptions(review, ledger.today);
   return (
     <>
-      {check.verdict !== 'no-rule' && <RuleChecksCard check={check} note={notes.filter(Boolean).join(' ')} />}
-      {check.verdict === 'no-rule' && isForeign(plan.country, ledger.home) && (
+      {earlierDeadline && (
+        <Banner
+          tone="warning"
+          title="Your last safe day comes first"
+          message={describeEarlierDeadline(earlierDeadline)}
+        />
+      )}
+      {verdict !== 'no-rule' && <RuleChecksCard review={review} />}
+      {verdict === 'no-rule' && isForeign(plan.country, ledger.home) && (
         <MissingRuleBanner country={plan.country} />
       )}
       {options.length > 0 && (

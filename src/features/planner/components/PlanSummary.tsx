@@ -5,27 +5,36 @@ import { useLedger } from '@/features/days/hooks/use-ledger';
 import { countryName } from '@/utils/countries';
 import { rangeLength } from '@/utils/day';
 import { formatRange, plural } from '@/utils/format';
-import type { PlanCheck } from '../types/check.types';
-import { describeRuleCheck } from '../utils/describe-check';
+import type { PlanReview } from '../types/check.types';
+import { describeEarlierDeadline, describeRuleCheck } from '../utils/describe-check';
+import { describeLongestVersion } from '../utils/describe-suggestions';
 import { getRuleVerdict } from '../utils/plan-check';
 import { VerdictPill } from './VerdictPill';
 
 /** Shows a trip, its verdict, and the rule checks that produced that verdict. */
-export function PlanSummary({ check }: { check: PlanCheck }): ReactNode {
+export function PlanSummary({ review }: { review: PlanReview }): ReactNode {
   const { today } = useLedger();
-  const { plan, ruleChecks, verdict } = check;
+  const { plan, ruleChecks, verdict, earlierDeadline } = review;
+  const longestVersion = describeLongestVersion(review);
   return (
-    <Stack gap={8}>
+    <Stack gap={6}>
       <Inline>
         <Flag code={plan.country} size={40} />
-        <Inline gap={6} grow spread wrap>
-          <Stack gap={1} style={styles.title}>
-            <Text variant="label">{countryName(plan.country)}</Text>
-            <Text variant="detail">{`${formatRange(plan, today)} · ${plural(rangeLength(plan), 'day')}`}</Text>
-          </Stack>
-          <VerdictPill check={check} />
-        </Inline>
+        <Stack gap={0} grow>
+          <Inline gap={4} spread wrap>
+            <Text variant="label" style={styles.title}>
+              {countryName(plan.country)}
+            </Text>
+            <VerdictPill check={review} />
+          </Inline>
+          <Text variant="detail">{`${formatRange(plan, today)} · ${plural(rangeLength(plan), 'day')}`}</Text>
+        </Stack>
       </Inline>
+      {earlierDeadline && (
+        <Text variant="detail" color="warning">
+          {describeEarlierDeadline(earlierDeadline)}
+        </Text>
+      )}
       {ruleChecks
         .filter((ruleCheck) => getRuleVerdict(ruleCheck) === verdict)
         .map((ruleCheck) => (
@@ -34,6 +43,11 @@ export function PlanSummary({ check }: { check: PlanCheck }): ReactNode {
             {describeRuleCheck(ruleCheck, today)}
           </Text>
         ))}
+      {longestVersion !== null && (
+        <Text variant="smallStrong" color="body">
+          {longestVersion}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -5,7 +5,7 @@ import { useLedger } from '@/features/days/hooks/use-ledger';
 import { useRules } from '@/features/visas/hooks/use-visas';
 import { usePlans } from '../hooks/use-planner';
 import { describeTotalImpact } from '../utils/describe-impact';
-import { checkPlans } from '../utils/plan-check';
+import { reviewPlans } from '../utils/plan-review';
 import { PastPlans } from './PastPlans';
 import { PlansCard } from './PlansCard';
 import { PresenceImpactCard } from './PresenceImpactCard';
@@ -16,10 +16,10 @@ export function Planner(): ReactNode {
   const ledger = useLedger();
   const rules = useRules();
   const plans = usePlans();
-  const checks = checkPlans(ledger, rules, plans);
+  const reviews = reviewPlans(ledger, rules, plans);
   return (
     <>
-      {checks.length === 0 ? (
+      {reviews.length === 0 ? (
         <Card>
           <EmptyState
             icon="airplane-outline"
@@ -31,7 +31,7 @@ export function Planner(): ReactNode {
         </Card>
       ) : (
         <>
-          <PlansCard checks={checks} />
+          <PlansCard reviews={reviews} />
           <PresenceImpactCard impact={describeTotalImpact(ledger, plans)} />
           <Text variant="small" align="center">
             Plans are never counted or exported as travel. Days between them are taken to be abroad and

@@ -3,20 +3,20 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, CardHeader, Divider, Text, Touchable } from '@/components/ui';
 import type { CountryCode } from '@/utils/countries';
-import type { PlanCheck } from '../types/check.types';
+import type { PlanReview } from '../types/check.types';
 import { PlanSummary } from './PlanSummary';
 
 interface Props {
-  checks: readonly PlanCheck[];
+  reviews: readonly PlanReview[];
   /** Preselected in the form for a new trip. */
   defaultCountry?: CountryCode;
 }
 
-export function PlansCard({ checks, defaultCountry }: Props): ReactNode {
+export function PlansCard({ reviews, defaultCountry }: Props): ReactNode {
   const navigation = useNavigation();
   return (
     <Card>
-      <CardHeader caption={checks.length === 1 ? 'Planned trip' : 'Planned trips'}>
+      <CardHeader caption={reviews.length === 1 ? 'Planned trip' : 'Planned trips'}>
         <Button
           label="Plan a trip"
           icon="add"
@@ -27,12 +27,12 @@ export function PlansCard({ checks, defaultCountry }: Props): ReactNode {
           }
         />
       </CardHeader>
-      {checks.length === 0 && <Text variant="detail">See whether a trip fits before you book it.</Text>}
-      {checks.map((check, index) => (
-        <Fragment key={check.plan.id}>
+      {reviews.length === 0 && <Text variant="detail">See whether a trip fits before you book it.</Text>}
+      {reviews.map((review, index) => (
+        <Fragment key={review.plan.id}>
           {index > 0 && <Divider />}
-          <Touchable testID="plan" onPress={() => navigation.navigate('EditPlan', { id: check.plan.id })}>
-            <PlanSummary check={check} />
+          <Touchable testID="plan" onPress={() => navigation.navigate('EditPlan', { id: review.plan.id })}>
+            <PlanSummary review={review} />
           </Touchable>
         </Fragment>
       ))}

@@ -29,10 +29,12 @@ export interface RuleCheck extends PlanUsage {
    * stays until the first planned trip.
    */
   leaveBy: Day | null;
-  /** The trip fits only if the current stay ends before its own last safe day. */
+  /** `leaveBy` is earlier than both the last safe day and the first planned trip. */
   mustLeaveEarly: boolean;
   /** Later trips that exceed the limit with this trip and fit without it. */
   brokenPlans: PlannedTrip[];
+  /** Later trips that still fit, but need an earlier departure because of this trip. */
+  constrainedPlans: PlannedTrip[];
 }
 
 /** In order of severity. `uncertain` means that unknown days could put the trip over a limit. */
@@ -53,4 +55,9 @@ export interface PlanSuggestions {
   latestEndLeavingToday: Day | null;
   /** A later first day for the same length. Set only for a trip that is over a limit and has not started. */
   laterStart: Day | null;
+}
+
+export interface PlanReview extends PlanCheck, PlanSuggestions {
+  /** For the first trip: the most urgent rule of the current stay, if its last safe day precedes the trip. */
+  earlierDeadline: RuleStatus | undefined;
 }

@@ -1,3 +1,4 @@
+import type { RuleStatus } from '@/features/visas/types/status.types';
 import { areaInSentence } from '@/features/visas/utils/area';
 import { unitOf } from '@/features/visas/utils/describe-rule';
 import type { Tone } from '@/theme/colors';
@@ -5,6 +6,7 @@ import { countryInSentence } from '@/utils/countries';
 import type { Day } from '@/utils/day';
 import { formatDay, formatList, formatNumber, formatRange, plural } from '@/utils/format';
 import type { PlanCheck, RuleCheck, Verdict } from '../types/check.types';
+import type { PlannedTrip } from '../types/plan.types';
 
 export const VERDICT_TONES: Record<Verdict, Tone> = {
   over: 'danger',
@@ -53,19 +55,26 @@ function describePeak({ rule, peak, firstDayOver, leaveBy }: RuleCheck, today: D
   return `Leave ${area} ${describeDeparture(leaveBy, today)} and this trip peaks at ${count}.`;
 }
 
+function describePlans(plans: readonly PlannedTrip[], today: Day): string {
+  return formatList(plans.map((plan) => `${countryInSentence(plan.country)} (${formatRange(plan, today)})`));
+}
+
 export function describeRuleCheck(check: RuleCheck, today: Day): string {
-  const { brokenPlans, unknownDays, peak, worstCasePeak } = check;
+  const { brokenPlans, constrainedPlans, unknownDays, peak, worstCasePeak, firstDayOver } = check;
   const sentences = [describePeak(check, today)];
-  if (brokenPlans.length > 0) {
-    const trips = brokenPlans.map(
-      (plan) => `${countryInSentence(plan.country)} (${formatRange(plan, today)})`,
-    );
-    sentences.push(`It leaves too few days for ${formatList(trips)}.`);
-  }
   if (worstCasePeak > peak) {
     sentences.push(
       `With ${plural(unknownDays, 'unknown day')} it could reach ${formatNumber(worstCasePeak)}.`,
     );
   }
+  if (brokenPlans.length > 0) {
+    sentences.push(`It leaves too few days for ${describePlans(brokenPlans, today)}.`);
+  } else if (constrainedPlans.length > 0 && firstDayOver === null) {
+    sentences.push(`Leaving then keeps enough days for ${describePlans(constrainedPlans, today)}.`);
+  }
   return sentences.join(' ');
+}
+
+export function describeEarlierDeadline({ rule, lastSafeDay, today }: RuleStatus): string {
+  return `Leave ${areaInSentence(rule)} ${describeDeparture(lastSafeDay ?? today, today)}, before this trip starts.`;
 }

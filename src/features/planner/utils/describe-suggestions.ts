@@ -1,6 +1,6 @@
 import { rangeLength, type Day, type DayRange } from '@/utils/day';
 import { formatDay, formatRange, plural } from '@/utils/format';
-import type { PlanCheck, PlanSuggestions } from '../types/check.types';
+import type { PlanReview } from '../types/check.types';
 
 /** New dates that the user can apply to a trip. */
 export interface DateOption extends DayRange {
@@ -9,9 +9,23 @@ export interface DateOption extends DayRange {
   detail: string;
 }
 
+/** Returns null for a trip that no rule covers. */
+export function describeLongestVersion({
+  plan,
+  verdict,
+  latestEnd,
+  latestEndLeavingToday,
+}: PlanReview): string | null {
+  if (verdict === 'no-rule') return null;
+  if (latestEndLeavingToday === null) return 'No shorter version fits from this first day.';
+  const length = plural((latestEnd ?? latestEndLeavingToday) - plan.start + 1, 'day');
+  if (latestEnd === null) return `Longest that fits: ${length}, if your current stay ends today.`;
+  if (latestEnd === latestEndLeavingToday) return `Longest that fits: ${length}.`;
+  return `Longest that fits without leaving sooner: ${length}.`;
+}
+
 export function listDateOptions(
-  { plan }: PlanCheck,
-  { latestEnd, latestEndLeavingToday, laterStart }: PlanSuggestions,
+  { plan, latestEnd, latestEndLeavingToday, laterStart }: PlanReview,
   today: Day,
 ): DateOption[] {
   const { start, end } = plan;

@@ -1,11 +1,6 @@
-import type { Ledger } from '@/features/days/types/day.types';
-import type { VisaRule } from '@/features/visas/types/rule.types';
-import { memoize } from '@/utils/memoize';
 import type { PlanCheck, RuleCheck, Schedule, Verdict } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
-import { listUpcomingPlans } from './plans';
 import {
-  createSchedules,
   findLatestDeparture,
   getDefaultDeparture,
   isPlanInArea,
@@ -17,24 +12,32 @@ import {
 
 const VERDICTS_BY_SEVERITY: Verdict[] = ['over', 'breaks-later', 'leave-early', 'uncertain', 'fits'];
 
-/** Memoized, because every earlier trip asks whether a trip is over the limit. */
-const getOverLimitTest = memoize((schedule: Schedule) =>
-  memoize((plan: PlannedTrip) => !isWithinLimit(schedule, plan, schedule.status.today)),
-);
+/** Lists the later trips that `plan` pushes over the limit, or that need an earlier departure because of it. */
+function listAffectedPlans(schedule: Schedule, plan: PlannedTrip): PlannedTrip[] {
+  const scheduleWithoutPlan = omitPlan(schedule, plan);
+  return listDependentPlans(schedule, plan, plan.end).filter((later) => {
+    const latestDeparture = findLatestDeparture(schedule, later);
+    if (latestDeparture === getDefaultDeparture(schedule)) return false;
+    const firstFailingDeparture = latestDeparture === null ? schedule.status.today : latestDeparture + 1;
+    return isWithinLimit(scheduleWithoutPlan, later, firstFailingDeparture);
+  });
+}
 
 function checkRule(schedule: Schedule, plan: PlannedTrip): RuleCheck {
   const { rule, today, inArea } = schedule.status;
-  const latestDeparture = findLatestDeparture(schedule, plan);
-  const departure = latestDeparture ?? today;
+  const affectedPlans = listAffectedPlans(schedule, plan);
+  const departure = Math.min(
+    findLatestDeparture(schedule, plan) ?? today,
+    ...affectedPlans.map((later) => findLatestDeparture(schedule, later) ?? Infinity),
+  );
   const leavesBeforePlans = inArea && schedule.plans.every(({ start }) => departure < start);
   return {
     ...measurePlan(schedule, plan, departure),
     rule,
     leaveBy: leavesBeforePlans ? departure : null,
-    mustLeaveEarly: latestDeparture !== null && latestDeparture < getDefaultDeparture(schedule),
-    brokenPlans: listDependentPlans(schedule, plan, plan.end)
-      .filter(getOverLimitTest(schedule))
-      .filter((later) => isWithinLimit(omitPlan(schedule, plan), later, today)),
+    mustLeaveEarly: departure < getDefaultDeparture(schedule),
+    brokenPlans: affectedPlans.filter((later) => findLatestDeparture(schedule, later) === null),
+    constrainedPlans: affectedPlans.filter((later) => findLatestDeparture(schedule, later) !== null),
   };
 }
 
@@ -56,14 +59,4 @@ export function checkPlan(schedules: readonly Schedule[], plan: PlannedTrip): Pl
     ruleChecks,
     verdict: VERDICTS_BY_SEVERITY.find((verdict) => verdicts.includes(verdict)) ?? 'no-rule',
   };
-}
-
-/** Checks each trip that has not ended against the active rules, in travel order. */
-export function checkPlans(
-  ledger: Ledger,
-  rules: readonly VisaRule[],
-  plans: readonly PlannedTrip[],
-): PlanCheck[] {
-  const schedules = createSchedules(ledger, rules, plans);
-  return listUpcomingPlans(plans, ledger.today).map((plan) => checkPlan(schedules, plan));
 }

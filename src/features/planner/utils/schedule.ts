@@ -7,6 +7,7 @@ import { activeStatuses } from '@/features/visas/utils/rule-status';
 import { dailyCounts, usageIn } from '@/features/visas/utils/usage';
 import { calendarCutoff, windowOn } from '@/features/visas/utils/window';
 import type { Day } from '@/utils/day';
+import { memoize } from '@/utils/memoize';
 import type { PlanUsage, Schedule } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
 import { listUpcomingPlans } from './plans';
@@ -94,12 +95,20 @@ export function getDefaultDeparture({ status, plans }: Schedule): Day {
   return Math.max(today, Math.min(lastSafeDay, plans[0]?.start ?? Infinity));
 }
 
-/** Returns the latest end of the current stay with which `plan` fits, or null if it never fits. */
-export function findLatestDeparture(schedule: Schedule, plan: PlannedTrip): Day | null {
+function searchLatestDeparture(schedule: Schedule, plan: PlannedTrip): Day | null {
   const defaultDeparture = getDefaultDeparture(schedule);
   if (isWithinLimit(schedule, plan, defaultDeparture)) return defaultDeparture;
   const earlierDays = { start: schedule.status.today, end: defaultDeparture - 1 };
   return findLastDay(earlierDays, (departure) => isWithinLimit(schedule, plan, departure));
+}
+
+const getDepartureCache = memoize((schedule: Schedule) =>
+  memoize((plan: PlannedTrip) => searchLatestDeparture(schedule, plan)),
+);
+
+/** Returns the latest end of the current stay with which `plan` fits, or null if it never fits. Memoized. */
+export function findLatestDeparture(schedule: Schedule, plan: PlannedTrip): Day | null {
+  return getDepartureCache(schedule)(plan);
 }
 
 /** Returns the latest end of the current stay that suits every trip that can fit. */

@@ -5,7 +5,7 @@ import { Card, Flag, Icon, Inline, Stack, Text } from '@/components/ui';
 import { formatNumber, formatWeekday } from '@/utils/format';
 import type { RuleStatus } from '../types/status.types';
 import { areaFlag } from '../utils/area';
-import { describeDeadline, describeUnknown, describeUse } from '../utils/describe-rule';
+import { describeDeadline, describeLimit, describeUnknown, describeUse } from '../utils/describe-rule';
 import { StatusPill } from './StatusPill';
 import { UsageBar } from './UsageBar';
 
@@ -49,7 +49,14 @@ export function RuleCard({ status }: { status: RuleStatus }): ReactNode {
       </Inline>
       <Stack gap={6}>
         <UsageBar status={status} />
-        <Text variant="small">{counts.filter(Boolean).join(' · ')}</Text>
+        <Inline gap={2} spread wrap>
+          <Text variant="small" style={styles.counts}>
+            {counts.filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="small" style={styles.shrink}>
+            {describeLimit(rule)}
+          </Text>
+        </Inline>
       </Stack>
       <Inline gap={6}>
         <Deadline status={status} />
@@ -61,5 +68,6 @@ export function RuleCard({ status }: { status: RuleStatus }): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  counts: { flexShrink: 1, paddingRight: 10 },
   shrink: { flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import type { Ledger } from '@/features/days/types/day.types';
 import { recordOn } from '@/features/days/utils/ledger';
+import { tripsOf } from '@/features/trips/utils/trips';
 import type { CountryCode } from '@/utils/countries';
 import { findPreset, PRESETS } from '../constants/presets';
 import type { Preset, RuleFields } from '../types/rule.types';
@@ -45,4 +46,14 @@ export function findPresetsToOffer(
   return findMissingPresets(ledger, rules, getCurrentCountry(ledger)).filter(
     ({ id }) => !offeredIds.includes(id),
   );
+}
+
+/** Returns the missing presets of the countries visited in the last year, most recent first. */
+export function findSuggestedPresets(ledger: Ledger, rules: readonly RuleFields[]): Preset[] {
+  const countries = tripsOf(ledger)
+    .filter((trip) => trip.end > ledger.today - 365)
+    .map((trip) => trip.country)
+    .reverse();
+  const presets = [...new Set(countries)].flatMap((country) => findMissingPresets(ledger, rules, country));
+  return [...new Set(presets)];
 }

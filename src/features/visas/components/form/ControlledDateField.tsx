@@ -12,7 +12,7 @@ interface Props<Values extends FieldValues> extends UseControllerProps<Values> {
   min?: Day;
 }
 
-/** Binds a `DateField` to a form. The error is hidden until blur or submit, since partial input is invalid. */
+/** Binds a `DateField` to a form. An empty or newly edited field hides its error until blur or submit. */
 export function ControlledDateField<Values extends FieldValues>({
   label,
   hint,
@@ -20,13 +20,15 @@ export function ControlledDateField<Values extends FieldValues>({
   ...controller
 }: Props<Values>): ReactNode {
   const { field, fieldState, formState } = useController(controller);
+  const hasDefaultValue = !fieldState.isDirty && Number.isInteger(field.value);
+  const showsError = fieldState.isTouched || formState.isSubmitted || hasDefaultValue;
   return (
     <DateField
       label={label}
       hint={hint}
       min={min}
       value={field.value}
-      error={fieldState.isTouched || formState.isSubmitted ? fieldState.error?.message : undefined}
+      error={showsError ? fieldState.error?.message : undefined}
       onChange={field.onChange}
       onBlur={field.onBlur}
     />
