@@ -20,7 +20,7 @@ export function AlwaysScreen(): ReactNode {
       actions={<ConsentButtons busy={agree.busy} onAgree={agree.run} onDecline={openNextStep} />}
     >
       <Text variant="prose">
-        To count every day, Daymark needs your location in the background, when the app is closed.
+        To count every day, Daymark needs your location in the background, even when the app is closed.
       </Text>
       <RowGroup>
         <Row

@@ -70,7 +70,7 @@ export function LocationSection(): ReactNode {
       <Section
         caption="Move the phone"
         aside={access.level === 'none' ? 'Recorded once location is allowed' : undefined}
-        footnote="Going from city to city advances the clock by the flight, so that the fix is no stray."
+        footnote="Moving between cities advances the clock by the flight time."
       >
         <ScrollView horizontal contentContainerStyle={{ gap: 8 }}>
           <Chip label="This browser" selected={city === null} onPress={() => updateDevice({ city: null })} />

@@ -1,7 +1,7 @@
 import type { Fix } from './fix.types';
 import type { FixHandler } from './location.types';
 
-/** Passes fixes to the handler. It starts enabled, because a background launch never calls `Location.start`. */
+/** Passes fixes to the handler. It starts enabled, because a headless launch never calls `Location.start`. */
 export interface FixDispatcher {
   setHandler(handler: FixHandler): void;
   isEnabled(): boolean;

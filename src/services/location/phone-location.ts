@@ -88,9 +88,12 @@ export function createPhoneLocation(clock: Clock): Location {
     return Promise.race([sample.catch(() => false), timeout]).finally(() => clearTimeout(timer));
   }
 
-  async function sampleAndRenew(maxCacheAgeMs: number): Promise<boolean> {
-    const [hasFix] = await Promise.all([samplePosition(maxCacheAgeMs), enqueueIgnoringErrors(renewUpdates)]);
-    return hasFix;
+  async function runPeriodicTask(): Promise<BackgroundTaskResult> {
+    const [hasFix] = await Promise.all([
+      samplePosition(PERIODIC_MAX_CACHE_AGE_MS),
+      enqueueIgnoringErrors(renewUpdates),
+    ]);
+    return hasFix ? BackgroundTaskResult.Success : BackgroundTaskResult.Failed;
   }
 
   return {
@@ -102,13 +105,9 @@ export function createPhoneLocation(clock: Clock): Location {
       defineTask<GeofenceData>(TASK_NAMES.geofence, async ({ data }) => {
         if (data?.eventType !== GeofencingEventType.Exit) return;
         geofence ??= data.region ?? null;
-        await sampleAndRenew(MAX_CACHE_AGE_MS);
+        await samplePosition(MAX_CACHE_AGE_MS);
       });
-      defineTask(TASK_NAMES.periodic, async () =>
-        (await sampleAndRenew(PERIODIC_MAX_CACHE_AGE_MS))
-          ? BackgroundTaskResult.Success
-          : BackgroundTaskResult.Failed,
-      );
+      defineTask(TASK_NAMES.periodic, runPeriodicTask);
     },
     start(mode) {
       dispatcher.enable();

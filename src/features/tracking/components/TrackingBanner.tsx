@@ -26,7 +26,7 @@ function ReminderOffer(): ReactNode {
         grow
         onPress={() => setReminder.run(true)}
       />
-      <Button label="No thanks" variant="secondary" grow onPress={() => setReminder.run(false)} />
+      <Button label="No thanks" variant="link" onPress={() => setReminder.run(false)} />
     </Banner>
   );
 }

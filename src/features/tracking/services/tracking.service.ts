@@ -104,7 +104,7 @@ export async function createTracking(core: Core, services: Services): Promise<Tr
   settings.store.subscribe((current, previous) => {
     if (getCaptureMode(current) !== getCaptureMode(previous)) resumeDetached();
   });
-  // A registration can outlive the setting that enabled it, and a background launch never calls `resume`.
+  // A registration can outlive the setting that enabled it, and a headless launch never calls `resume`.
   if (!initialState.isEnabled) resumeDetached();
 
   return {

@@ -69,7 +69,7 @@ export function describeHealthIssue(state: TrackingState, clock: Clock): HealthI
         tone: 'warning',
         icon: 'location',
         title: 'Daymark can’t use your location',
-        ...describeMissingAccess(state, 'Days aren’t recorded for you.', 'Allow location'),
+        ...describeMissingAccess(state, 'Your days aren’t being recorded.', 'Allow location'),
       };
     case 'while-using':
       return {
