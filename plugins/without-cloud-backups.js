@@ -27,22 +27,22 @@ ${EXCLUSIONS}
 `;
 
 /**
- * Documents holds the database and reports, Library the fence's centre, and an app group's Library the
- * widget's entries. The flag is set at each launch, since iOS can clear it.
+ * Documents contains the database and reports, Library the geofence center, and an app group's Library the
+ * widget snapshot. `isExcludedFromBackup` is set at each launch, because iOS can reset it.
  * @param {string[]} appGroups
  */
-const swiftExclusion = (appGroups) => `    let appGroups: [String] = ${JSON.stringify(appGroups)}
-    var privateFolders = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)
-    privateFolders += FileManager.default.urls(for: .libraryDirectory, in: .userDomainMask)
+const createSwiftExclusion = (appGroups) => `    let appGroups: [String] = ${JSON.stringify(appGroups)}
+    var excludedDirectories = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)
+    excludedDirectories += FileManager.default.urls(for: .libraryDirectory, in: .userDomainMask)
     for group in appGroups {
       if let container = FileManager.default.containerURL(forSecurityApplicationGroupIdentifier: group) {
-        privateFolders.append(container.appendingPathComponent("Library", isDirectory: true))
+        excludedDirectories.append(container.appendingPathComponent("Library", isDirectory: true))
       }
     }
-    for var folder in privateFolders {
+    for var directory in excludedDirectories {
       var values = URLResourceValues()
       values.isExcludedFromBackup = true
-      try? folder.setResourceValues(values)
+      try? directory.setResourceValues(values)
     }`;
 
 /** @type {ConfigPlugin} */
@@ -51,7 +51,7 @@ const withoutICloud = (config) =>
     mod.modResults.contents = CodeGenerator.mergeContents({
       tag: 'without-cloud-backups',
       src: mod.modResults.contents,
-      newSrc: swiftExclusion(mod.ios?.entitlements?.['com.apple.security.application-groups'] ?? []),
+      newSrc: createSwiftExclusion(mod.ios?.entitlements?.['com.apple.security.application-groups'] ?? []),
       anchor: /let delegate = ReactNativeDelegate\(\)/,
       offset: 0,
       comment: '//',
@@ -64,9 +64,9 @@ const withRulesFile = (config) =>
   withDangerousMod(config, [
     'android',
     (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      mkdirSync(folder, { recursive: true });
-      writeFileSync(join(folder, 'data_extraction_rules.xml'), EXTRACTION_RULES);
+      const directory = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+      mkdirSync(directory, { recursive: true });
+      writeFileSync(join(directory, 'data_extraction_rules.xml'), EXTRACTION_RULES);
       return mod;
     },
   ]);

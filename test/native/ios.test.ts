@@ -36,7 +36,7 @@ test('the privacy manifest declares no tracking, no collected data and a reason 
   expect(readNative('ios/Daymark.xcodeproj/project.pbxproj')).toContain('PrivacyInfo.xcprivacy in Resources');
 });
 
-test('every folder with travel data is taken out of iCloud backups before the app starts', () => {
+test('every directory with travel data is excluded from iCloud backups before the app starts', () => {
   const [, launch] = /didFinishLaunchingWithOptions(.*?)startReactNative/s.exec(
     readNative('ios/Daymark/AppDelegate.swift'),
   );

@@ -3,7 +3,7 @@ const { cpSync, mkdtempSync, readdirSync, symlinkSync } = require('node:fs');
 const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 
-const LEFT_OUT = [
+const EXCLUDED_ENTRIES = [
   'node_modules',
   'ios',
   'android',
@@ -21,7 +21,7 @@ module.exports = async ({ rootDir }) => {
   const copy = mkdtempSync(join(tmpdir(), 'daymark-native-'));
   process.env.DAYMARK_NATIVE = copy;
   for (const name of readdirSync(rootDir)) {
-    if (name.startsWith('.') || LEFT_OUT.includes(name)) continue;
+    if (name.startsWith('.') || EXCLUDED_ENTRIES.includes(name)) continue;
     cpSync(join(rootDir, name), join(copy, name), { recursive: true });
   }
   symlinkSync(join(rootDir, 'node_modules'), join(copy, 'node_modules'));
