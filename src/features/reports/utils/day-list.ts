@@ -32,11 +32,14 @@ function buildRow(ledger: Ledger, day: Day): DayListRow {
   if (!record) {
     return { day, countries: '', counts: false, explanation: 'Your record had not begun.', source: '' };
   }
+  const counts = isCounted(ledger, record);
+  // For an ordinary day, `explainDay` would only repeat the countries column.
+  const isOrdinaryDay = counts && record.reason === 'abroad' && record.source !== 'assumed';
   return {
     day,
     countries: record.countries.map(countryName).join(', '),
-    counts: isCounted(ledger, record),
-    explanation: explainDay(ledger, record),
+    counts,
+    explanation: isOrdinaryDay ? 'You were abroad from midnight to midnight.' : explainDay(ledger, record),
     source: getSourceName(record),
   };
 }

@@ -157,7 +157,7 @@ export function renderDayListHtml(filing: Filing): string {
       isDense: true,
       columns: [
         { label: 'Date', width: 76 },
-        { label: 'Countries', width: 130 },
+        { label: 'Countries', width: 180 },
         { label: 'Counts', width: 52 },
         { label: 'Why' },
         { label: 'Source', width: 60 },

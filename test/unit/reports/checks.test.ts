@@ -1,0 +1,43 @@
+import { renderDayListHtml, renderSummaryHtml } from '@/features/reports/utils/print/tax-documents';
+import { fromIso } from '@/utils/day';
+import { createStay, EXPAT_2025, THREE_TRIPS } from '../../fixtures/report-scenarios';
+import { openApp } from '../../support/app';
+import { getFiling, parseRange } from '../../support/reports';
+
+const getChecks = async (scenario) => getFiling(await openApp(scenario), 2025).checks;
+
+test('lists the gaps in the period', async () => {
+  expect((await getChecks(EXPAT_2025)).gaps).toEqual([parseRange('2025-07-21', '2025-07-22')]);
+});
+
+describe.each([
+  ['summary', renderSummaryHtml],
+  ['day list', renderDayListHtml],
+])('the %s', (_name, renderHtml) => {
+  test('says "gaps present" on every page when the period has a gap', async () => {
+    const html = renderHtml(getFiling(await openApp(EXPAT_2025), 2025));
+    expect(html.match(/gaps present/g)).toHaveLength(html.match(/class="page"/g).length);
+  });
+
+  test('does not mention gaps when there are none', async () => {
+    expect(renderHtml(getFiling(await openApp(THREE_TRIPS), 2025))).not.toMatch(/gaps present/i);
+  });
+});
+
+test('lists the counted days in Cuba', async () => {
+  const stays = [createStay('MX', '2025-01-01', '2025-12-31'), createStay('CU', '2025-05-01', '2025-05-08')];
+  expect((await getChecks({ stays })).cubaRanges).toEqual([parseRange('2025-05-01', '2025-05-08')]);
+});
+
+test('flags a full foreign day on either side of a day wholly in the US', async () => {
+  const stays = [
+    createStay('FR', '2025-01-01', '2025-05-31'),
+    createStay('US', '2025-06-01', '2025-06-10'),
+    createStay('FR', '2025-06-11', '2025-12-31'),
+  ];
+  expect((await getChecks({ stays })).missingTravelDays).toEqual(['2025-05-31', '2025-06-11'].map(fromIso));
+});
+
+test('flags no travel day when the trips share their end dates', async () => {
+  expect((await getChecks(EXPAT_2025)).missingTravelDays).toEqual([]);
+});
