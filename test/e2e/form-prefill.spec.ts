@@ -73,7 +73,7 @@ test('answers are kept per year across a restart', async ({ page }) => {
 });
 
 test('filling a listed gap updates the US count, whatever the home country', async ({ page }) => {
-  await openPrefill(page, { home: 'PT' });
+  await openPrefill(page, { home: 'TR' });
   await expect(getStat(page, 'Full days', 342)).toBeVisible();
   await page.getByTestId('finding').click();
   await page.getByRole('button', { name: 'Country:' }).click();

@@ -81,7 +81,9 @@ describe('tax files', () => {
   });
 
   test('the IRS form is not offered when the test is not met', () => {
-    expect(listTitles(getFiling(app, 2025, { periodStart: fromIso('2024-06-01') }))).not.toContain('Form 2555');
+    expect(listTitles(getFiling(app, 2025, { periodStart: fromIso('2024-06-01') }))).not.toContain(
+      'Form 2555',
+    );
   });
 });
 
@@ -95,8 +97,11 @@ describe('user text', () => {
     expect(html).not.toContain('<b>Name');
   });
 
-  test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1'])('the formula %j is escaped in the CSV', (filerName) => {
-    const rows = parseCsv(buildSummaryCsv(getFiling(app, 2025, { filerName })));
-    expect(rows).toContainEqual(['', 'Name', `'${filerName}`]);
-  });
+  test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1\n+1'])(
+    'the formula %j is escaped in the CSV',
+    (filerName) => {
+      const rows = parseCsv(buildSummaryCsv(getFiling(app, 2025, { filerName })));
+      expect(rows).toContainEqual(['', 'Name', `'${filerName}`]);
+    },
+  );
 });

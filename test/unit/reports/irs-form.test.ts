@@ -62,7 +62,9 @@ test('a bona fide residence form reads back field for field', async () => {
 });
 
 test('line 18 has the prescribed statement when there is no travel', async () => {
-  const values = await readFormFields(await fill2025({ stays: [createStay('PT', '2025-01-01', '2025-12-31')] }));
+  const values = await readFormFields(
+    await fill2025({ stays: [createStay('PT', '2025-01-01', '2025-12-31')] }),
+  );
   expect(`${values[FIELDS['18'][0][0]]} ${values[FIELDS['18'][1][0]]}`).toBe(
     'Physically present in a foreign country or countries for the entire 12-month period.',
   );
@@ -93,7 +95,9 @@ describe('a form with seven visits', () => {
     const descriptor = pdf.context
       .enumerateIndirectObjects()
       .map(([, object]) => object)
-      .find((object) => object instanceof PDFDict && /Inter/.test(String(object.get(PDFName.of('FontName')))));
+      .find(
+        (object) => object instanceof PDFDict && /Inter/.test(String(object.get(PDFName.of('FontName')))),
+      );
     return fontkit.create(decodePDFRawStream(descriptor.lookup(PDFName.of('FontFile2'))).decode());
   }
 

@@ -43,7 +43,12 @@ describe('worked examples', () => {
 
 describe('lines 37 to 40', () => {
   test('multiplies the cap by the fraction rounded to three decimals', () => {
-    expect(computeExclusion(2025, 140)).toEqual({ cap: 130_000, days: 140, fraction: '0.384', limit: 49_920 });
+    expect(computeExclusion(2025, 140)).toEqual({
+      cap: 130_000,
+      days: 140,
+      fraction: '0.384',
+      limit: 49_920,
+    });
   });
 
   test('divides by 366 in a leap year', () => {
@@ -63,7 +68,9 @@ describe('lines 37 to 40', () => {
     });
 
     test('explains the blank lines', async () => {
-      expect(explainExclusion(getFiling(await openApp(scenario), 2027))).toContain('lines 37 and 40 are blank');
+      expect(explainExclusion(getFiling(await openApp(scenario), 2027))).toContain(
+        'lines 37 and 40 are blank',
+      );
     });
   });
 });

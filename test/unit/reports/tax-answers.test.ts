@@ -46,7 +46,13 @@ test.each([
 
 describe('residence schema', () => {
   const schema = createResidenceSchema(2025, fromIso('2026-03-01'));
-  const validFields = { country: 'PT', start: fromIso('2023-05-01'), isOngoing: true, end: null, housing: 'room' };
+  const validFields = {
+    country: 'PT',
+    start: fromIso('2023-05-01'),
+    isOngoing: true,
+    end: null,
+    housing: 'room',
+  };
 
   test.each([
     ['The IRS doesn’t treat this as a foreign country.', { country: 'PR' }],

@@ -14,7 +14,10 @@ async function exportCsv(scenario, query?) {
 
 describe('trips CSV', () => {
   test('has a header and one row per trip, and counts a travel day in both trips', async () => {
-    const stays = [createStay('FR', '2025-03-01', '2025-03-10'), createStay('GB', '2025-03-10', '2025-03-12')];
+    const stays = [
+      createStay('FR', '2025-03-01', '2025-03-10'),
+      createStay('GB', '2025-03-10', '2025-03-12'),
+    ];
     expect(await exportCsv({ stays })).toBe(
       'country,start,end,days\r\n' +
         'France,2025-03-01,2025-03-10,10\r\n' +

@@ -18,7 +18,8 @@ export interface ResidenceFields {
 export type WorkFields = Pick<UsWork, 'days' | 'income'>;
 
 /** The Latin letters and punctuation that the font embedded in the IRS form has glyphs for. */
-const LATIN_TEXT = /^[\u0020-\u007e\u00a0\u00c0-\u0148\u014a-\u01c3\u01c5-\u024f\u1e00-\u1e9b\u1e9d-\u1eff\u2010-\u201f]*$/;
+const LATIN_TEXT =
+  /^[\u0020-\u007e\u00a0\u00c0-\u0148\u014a-\u01c3\u01c5-\u024f\u1e00-\u1e9b\u1e9d-\u1eff\u2010-\u201f]*$/;
 
 export const filerSchema: ObjectSchema<{ filerName: string }> = object({
   filerName: string()

@@ -1,5 +1,5 @@
 import fontkit from '@pdf-lib/fontkit';
-import { ParseSpeeds, PDFDocument, PDFName, type PDFFont, type PDFTextField } from 'pdf-lib';
+import { ParseSpeeds, PDFDocument, PDFName, PDFTextField, type PDFFont } from 'pdf-lib';
 import type { Assets } from '@/services/assets/assets.types';
 import type { Filing } from '../../types/filing.types';
 import { findBlankForm } from './blank-forms';
@@ -43,8 +43,15 @@ export async function fillForm(filing: Filing, assets: Assets): Promise<Uint8Arr
 
   const form = pdf.getForm();
   const { textFields, checkBoxes, overflowRows } = buildFormEntries(filing, blankForm.fields);
-  for (const [name, text] of textFields) fillTextField(form.getTextField(name), text, font);
+  // `form.getTextField` would traverse the whole field tree on each call.
+  const fieldsByName = new Map(form.getFields().map((field) => [field.getName(), field]));
+  for (const [name, text] of textFields) {
+    const field = fieldsByName.get(name);
+    if (!(field instanceof PDFTextField)) throw new Error(`${blankForm.assetPath} has no text field ${name}.`);
+    fillTextField(field, text, font);
+  }
   for (const name of checkBoxes) form.getCheckBox(name).check();
   if (overflowRows.length > 0) addContinuationSheets(pdf, font, filing, overflowRows);
-  return pdf.save({ objectsPerTick: Infinity, updateFieldAppearances: false });
+  // Object streams would halve the file, but deflating them in JavaScript nearly doubles the export time.
+  return pdf.save({ useObjectStreams: false, objectsPerTick: Infinity, updateFieldAppearances: false });
 }
