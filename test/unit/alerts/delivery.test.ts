@@ -5,12 +5,9 @@ import { zoneOffsetReader } from '@/utils/zone-offset';
 import { addRules } from '../../../dev/scenario/rules';
 import { openApp } from '../../support/app';
 import { advanceClock, captureFix, openPaidApp } from '../../support/paid-app';
+import { DAY_85, SCHENGEN } from '../../support/schengen-scenarios';
 import { getPendingAlerts, getShownTitles } from './support';
 
-const SCHENGEN = [{ preset: 'schengen' }];
-
-/** 85 days through January 7. The first reminder, for 3 days left, is due on January 9. */
-const DAY_85 = { stays: [{ country: 'DE', start: '2026-10-15', end: '2027-01-07' }], rules: SCHENGEN };
 const FIRST_REMINDER = 'Schengen Area: 3 days left';
 
 async function publishAfterRestart({ core, services, visas, subscriptions }) {

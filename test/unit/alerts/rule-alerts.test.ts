@@ -1,12 +1,9 @@
+import { deleteAllData } from '@/features/backup/services/delete-all';
+import { addStays } from '@/features/stays/services/stay.service';
 import { fromIso } from '@/utils/day';
 import { advanceClock, captureFix, openPaidApp } from '../../support/paid-app';
+import { DAY_85, IN_LONDON, SCHENGEN } from '../../support/schengen-scenarios';
 import { getPendingAlerts, getShownTitles } from './support';
-
-const SCHENGEN = [{ preset: 'schengen' }];
-const IN_LONDON = { stays: [{ country: 'GB', start: '2027-01-01', end: '2027-01-07' }], rules: SCHENGEN };
-
-/** 85 days through January 7, so day 90 is January 12. */
-const DAY_85 = { stays: [{ country: 'DE', start: '2026-10-15', end: '2027-01-07' }], rules: SCHENGEN };
 
 const getRule = (app) => app.visas.store.getState().rules[0];
 
@@ -131,6 +128,7 @@ test.each([
   ['leaving the area', (app) => captureFix(app, '2027-01-08T08:00Z', 'London')],
   ['removing the rule', (app) => app.visas.remove(getRule(app).id)],
   ['deactivating the rule', (app) => updateRule(app, { active: false })],
+  ['deleting all data', (app) => deleteAllData(app, app.services)],
   ['disabling alerts', (app) => app.alerts.setEnabled(false)],
   [
     'a lapse',
@@ -143,6 +141,15 @@ test.each([
   const app = await openPaidApp(DAY_85);
   expect(getPendingAlerts(app)).toHaveLength(4);
   await applyChange(app);
+  await app.refresh();
+  expect(getPendingAlerts(app)).toEqual([]);
+});
+
+test('a manual stay that the user left today schedules nothing', async () => {
+  const app = await openPaidApp({ rules: SCHENGEN });
+  await addStays(app.core, [
+    { country: 'DE', start: fromIso('2026-10-15'), end: fromIso('2027-01-07'), ongoing: false },
+  ]);
   await app.refresh();
   expect(getPendingAlerts(app)).toEqual([]);
 });

@@ -2,6 +2,7 @@ import { AppRegistry, NativeModules } from 'react-native';
 import { phoneClock } from '@/services/clock/phone-clock';
 import { createAndroidWidgets } from '@/services/widgets/android/android-widgets';
 import { openPaidApp } from '../../support/paid-app';
+import { DAY_85 } from '../../support/schengen-scenarios';
 
 const mockWidgetInfo = { widgetName: 'VisaDeadlineWidget', widgetId: 1, width: 360, height: 180 };
 let mockFileContent;
@@ -54,8 +55,7 @@ async function runPeriodicUpdate() {
 }
 
 beforeAll(async () => {
-  const stays = [{ country: 'DE', start: '2026-10-15', end: '2027-01-07' }];
-  const app = await openPaidApp({ stays, rules: [{ preset: 'schengen' }] });
+  const app = await openPaidApp(DAY_85);
   snapshot = app.services.widgets.snapshot;
   jest.spyOn(phoneClock, 'readZone').mockReturnValue(() => 0);
 });

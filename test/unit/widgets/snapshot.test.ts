@@ -1,16 +1,14 @@
 import fc from 'fast-check';
+import { deleteAllData } from '@/features/backup/services/delete-all';
 import { presenceOf } from '@/features/presence/utils/presence';
 import { shortStatus } from '@/features/visas/utils/describe-rule';
 import { activeStatuses } from '@/features/visas/utils/rule-status';
 import { DAY_MS, fromIso, toIso } from '@/utils/day';
 import { openApp } from '../../support/app';
 import { advanceClock, captureFix, openPaidApp } from '../../support/paid-app';
+import { DAY_85, IN_LONDON, SCHENGEN } from '../../support/schengen-scenarios';
 
 const TODAY = fromIso('2027-01-07');
-const SCHENGEN = [{ preset: 'schengen' }];
-
-/** 85 days through January 7, so day 90 is January 12. */
-const DAY_85 = { stays: [{ country: 'DE', start: '2026-10-15', end: '2027-01-07' }], rules: SCHENGEN };
 
 const LOCKED = {
   entries: [],
@@ -26,10 +24,7 @@ const getEntries = (app) => app.services.widgets.snapshot.entries;
 
 /** Spends January 1 to 7 in the UK, then captures a background fix in Paris on January 8. */
 async function openAfterCrossing() {
-  const app = await openPaidApp({
-    stays: [{ country: 'GB', start: '2027-01-01', end: '2027-01-07' }],
-    rules: SCHENGEN,
-  });
+  const app = await openPaidApp(IN_LONDON);
   await captureFix(app, '2027-01-08T12:00Z', 'Paris');
   return app;
 }
@@ -162,6 +157,20 @@ describe('the snapshot has no travel data', () => {
   test('on the free tier', async () => {
     const app = await openApp(DAY_85);
     expect(app.services.widgets.snapshot).toEqual(LOCKED);
+  });
+
+  test('after deleting all data', async () => {
+    const app = await openPaidApp(DAY_85);
+    await deleteAllData(app, app.services);
+    expect(app.services.widgets.snapshot).toEqual({
+      entries: [],
+      message: {
+        title: 'No travel recorded yet',
+        body: 'Open Daymark to start',
+        locked: false,
+        link: 'daymark://',
+      },
+    });
   });
 
   test('after a lapse that the store confirms', async () => {

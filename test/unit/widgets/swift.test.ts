@@ -4,6 +4,7 @@ import { EMPTY_SNAPSHOT } from '@/services/widgets/empty-snapshot';
 import { DARK_COLORS, LIGHT_COLORS, TONES } from '@/theme/colors';
 import { openApp } from '../../support/app';
 import { openPaidApp } from '../../support/paid-app';
+import { DAY_85 } from '../../support/schengen-scenarios';
 
 const SOURCE_DIRECTORY = 'targets/widget';
 const SWIFT_FILES = readdirSync(SOURCE_DIRECTORY).filter((name) => name.endsWith('.swift'));
@@ -69,15 +70,10 @@ test('the grammar reports a syntax error in invalid Swift', () => {
 });
 
 describe('Snapshot.swift declares the fields and types of the published snapshot', () => {
-  const stays = [{ country: 'DE', start: '2026-10-15', end: '2027-01-07' }];
-
   test.each([
-    [
-      'with a deadline that becomes an overstay',
-      () => openPaidApp({ stays, rules: [{ preset: 'schengen' }] }),
-    ],
-    ['without a rule', () => openPaidApp({ stays })],
-    ['on the free tier', () => openApp({ stays })],
+    ['with a deadline that becomes an overstay', () => openPaidApp(DAY_85)],
+    ['without a rule', () => openPaidApp({ ...DAY_85, rules: [] })],
+    ['on the free tier', () => openApp(DAY_85)],
   ])('%s', async (_name, openTestApp) => {
     const { services } = await openTestApp();
     expect(findMismatches(services.widgets.snapshot, 'Snapshot', 'snapshot')).toEqual([]);

@@ -1,10 +1,11 @@
 import { getRulePath } from '@/constants/links';
 import type { Ledger } from '@/features/days/types/day.types';
-import { recordsIn } from '@/features/days/utils/ledger';
+import { ledgerOn, recordOn, recordsIn } from '@/features/days/utils/ledger';
 import type { VisaRule } from '@/features/visas/types/rule.types';
 import type { RuleStatus } from '@/features/visas/types/status.types';
 import { areaInSentence, areaTest } from '@/features/visas/utils/area';
 import { describeDeadline, describeUnknown, describeUse } from '@/features/visas/utils/describe-rule';
+import { ruleStatus } from '@/features/visas/utils/rule-status';
 import { dailyCounts } from '@/features/visas/utils/usage';
 import { windowOn } from '@/features/visas/utils/window';
 import type { Day } from '@/utils/day';
@@ -17,6 +18,13 @@ function findEntryDay(ledger: Ledger, rule: VisaRule): Day {
   const isInArea = areaTest(rule);
   const entry = recordsIn(ledger, visit).find(({ primaryCountry, day }) => isInArea(primaryCountry, day));
   return entry?.day ?? visit.start;
+}
+
+/** Returns whether today is the last date of a manual stay that the user has marked as finished. */
+function hasStayEndedToday(ledger: Ledger, rule: VisaRule): boolean {
+  const record = recordOn(ledger, ledger.today);
+  if (record?.source !== 'manual' || record.overrideCountry !== null) return false;
+  return !ruleStatus(ledgerOn(ledger, ledger.today + 1), rule).inArea;
 }
 
 /** Appends the unknown-day count and the worst-case deadline, worded for delivery on `dueDay`. */
@@ -99,7 +107,7 @@ export function planRuleAlerts(
   status: RuleStatus,
   alertLeadDays: readonly number[],
 ): Alert[] {
-  if (!status.inArea) return [];
+  if (!status.inArea || hasStayEndedToday(ledger, status.rule)) return [];
   const { lastSafeDay, today } = status;
   const entryDay = findEntryDay(ledger, status.rule);
   if (status.urgency === 'over') return [createOverstayAlert(ledger, status, entryDay)];
