@@ -4,7 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { Button, EmptyState, IconButton, Inline, Screen, TabHeader } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
 import { TripMap } from '@/features/map/components/TripMap';
-import { StaysButton } from '@/features/stays/components/StaysButton';
+import { useStays } from '@/features/stays/hooks/use-stays';
+import { findStayForTrip } from '@/features/stays/utils/find-stay';
 import { CountryFilter } from '@/features/trips/components/CountryFilter';
 import { TripList } from '@/features/trips/components/TripList';
 import { findSelectedTrip } from '@/features/trips/utils/timeline';
@@ -45,6 +46,7 @@ export function TimelineScreen(): ReactNode {
   const { isTablet } = useTheme();
   const windowHeight = useWindowDimensions().height;
   const ledger = useLedger();
+  const { value: stays = [] } = useStays();
   const [chosenCountry, setChosenCountry] = useState<CountryCode | null>(null);
   const [chosenTrip, setChosenTrip] = useState<Trip | null>(null);
 
@@ -52,6 +54,7 @@ export function TimelineScreen(): ReactNode {
   const country = tripsOf(ledger).some((trip) => trip.country === chosenCountry) ? chosenCountry : null;
   const selectedTrip = findSelectedTrip(ledger, chosenTrip, country);
   if (!selectedTrip) return <EmptyTimeline />;
+  const selectedStay = findStayForTrip(stays, selectedTrip);
 
   function changeFilter(nextCountry: CountryCode | null): void {
     setChosenCountry(nextCountry);
@@ -72,6 +75,7 @@ export function TimelineScreen(): ReactNode {
         <TripMap
           trip={selectedTrip}
           style={isTablet ? styles.sideMap : { height: Math.round(windowHeight * MAP_HEIGHT_RATIO) }}
+          onEdit={selectedStay && (() => navigation.navigate('EditStay', { id: selectedStay.id }))}
         />
         <View style={styles.list}>
           <TripList
@@ -80,7 +84,15 @@ export function TimelineScreen(): ReactNode {
             header={
               <Inline gap={8} align="stretch" wrap>
                 <CountryFilter value={country} onChange={changeFilter} />
-                <StaysButton />
+                {stays.length > 0 && (
+                  <Button
+                    grow
+                    label="Your stays"
+                    icon="list-outline"
+                    variant="secondary"
+                    onPress={() => navigation.navigate('Stays')}
+                  />
+                )}
               </Inline>
             }
             onSelect={setChosenTrip}

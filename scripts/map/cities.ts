@@ -23,9 +23,9 @@ const NATIONAL_CAPITAL_CODE = 'PPLC';
 const REGIONAL_CAPITAL_CODE = 'PPLA';
 const MIN_WEIGHT = 5000;
 /** The smallest distance, in points, between a shown city and any city of higher weight. */
-const CITY_SPACING = 58;
+const CITY_SPACING = 52;
 /** A city is shown no earlier than this scale divided by the square root of its weight. */
-const PROMINENCE_SCALE = 3_000_000;
+const PROMINENCE_SCALE = 2_200_000;
 
 function getWeight(featureCode: string, population: number): number {
   if (featureCode === NATIONAL_CAPITAL_CODE) return 3 * population + 100_000;

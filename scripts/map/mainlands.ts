@@ -1,7 +1,7 @@
 import type { Polygon } from 'polygon-clipping';
 import type { Mainland } from '@/features/map/types/atlas.types';
 import type { Box } from '@/features/map/types/geometry.types';
-import { createBox, mergeBoxes, wrapBox } from '@/features/map/utils/geometry';
+import { createBox, getCenter, mergeBoxes, wrapBox } from '@/features/map/utils/geometry';
 import { searchCountries, type CountryCode } from '@/utils/countries';
 import type { City } from './cities';
 import type { Land } from './lands';
@@ -17,6 +17,8 @@ interface LandMass {
 const MAX_ISLAND_GAP = 0.016;
 /** Islands below this fraction of the main land mass's area do not extend the bounds. */
 const MIN_ISLAND_AREA_RATIO = 0.01;
+/** About 30 km². Framing scattered atolls would make every one of them too small to draw. */
+const MIN_ISLAND_AREA = 2e-8;
 /** About 20 km, which allows for a coastal city that is outside its generalized land mass. */
 const MAX_CITY_GAP = 0.0005;
 
@@ -27,16 +29,19 @@ function getGap(a: Box, b: Box): number {
   );
 }
 
-function extendWithIslands(main: LandMass, landMasses: readonly LandMass[]): Box {
-  const islandBoxes = landMasses
-    .filter(({ area }) => area >= MIN_ISLAND_AREA_RATIO * main.area)
-    .map(({ bounds }) => wrapBox(bounds, main.bounds.left));
-  // A Set's iterator also visits the boxes added during the loop, so chains of islands are followed.
-  const includedBoxes = new Set([main.bounds]);
-  for (const includedBox of includedBoxes) {
-    for (const box of islandBoxes) if (getGap(includedBox, box) <= MAX_ISLAND_GAP) includedBoxes.add(box);
+/** Returns `main` and the large islands that are connected to it by gaps of at most `MAX_ISLAND_GAP`. */
+function findIslandGroup(main: LandMass, landMasses: readonly LandMass[]): LandMass[] {
+  const islands = landMasses
+    .filter(({ area }) => area >= Math.max(MIN_ISLAND_AREA, MIN_ISLAND_AREA_RATIO * main.area))
+    .map((island) => ({ ...island, bounds: wrapBox(island.bounds, getCenter(main.bounds).x) }));
+  // A Set's iterator also visits the items added during the loop, so chains of islands are followed.
+  const group = new Set([main]);
+  for (const member of group) {
+    for (const island of islands) {
+      if (getGap(member.bounds, island.bounds) <= MAX_ISLAND_GAP) group.add(island);
+    }
   }
-  return [...includedBoxes].reduce(mergeBoxes);
+  return [...group];
 }
 
 /** The main land mass is the largest one at `mainCity`, or the largest of all. */
@@ -49,7 +54,13 @@ function findMainland(country: CountryCode, polygons: Polygon[], mainCity: City 
     landMasses[0];
   if (main) {
     const { x, y } = findInteriorPosition(main.polygon);
-    return { bounds: extendWithIslands(main, landMasses), anchor: { x, y }, size: Math.sqrt(main.area) };
+    const group = findIslandGroup(main, landMasses);
+    const largestArea = Math.max(...group.map(({ area }) => area));
+    return {
+      bounds: group.map(({ bounds }) => bounds).reduce(mergeBoxes),
+      anchor: { x, y },
+      size: Math.sqrt(largestArea),
+    };
   }
   if (!mainCity) throw new Error(`Country ${country} has neither a polygon nor a city.`);
   return { bounds: createBox(mainCity, 0), anchor: { x: mainCity.x, y: mainCity.y }, size: 0 };

@@ -14,22 +14,29 @@ const BADGE_BASE_WIDTH = 42;
 
 interface Props {
   country: CountryCode;
-  /** A zoom button without a handler is disabled. The reset button without one is hidden. */
+  /** A zoom button without a handler is disabled. Any other button without one is hidden. */
   onZoomIn?: () => void;
   onZoomOut?: () => void;
   onReset?: () => void;
+  onEdit?: () => void;
 }
 
-/** Returns the viewport areas that the country badge and the zoom buttons cover. */
-export function getControlBoxes({ width, height }: Size, country: CountryCode): Box[] {
+/** Returns the viewport areas that the permanent controls cover. */
+export function getControlBoxes(
+  { width, height }: Size,
+  country: CountryCode,
+  hasEditButton: boolean,
+): Box[] {
   const badgeWidth = BADGE_BASE_WIDTH + BADGE_CHARACTER_WIDTH * countryName(country).length;
-  return [
+  const boxes = [
     { left: width - INSET - badgeWidth, top: 0, right: width, bottom: INSET + BADGE_HEIGHT },
     { left: width - INSET - TOUCH_SIZE, top: height - INSET - 2 * TOUCH_SIZE, right: width, bottom: height },
   ];
+  if (hasEditButton) boxes.push({ left: 0, top: 0, right: INSET + TOUCH_SIZE, bottom: INSET + TOUCH_SIZE });
+  return boxes;
 }
 
-export function MapControls({ country, onZoomIn, onZoomOut, onReset }: Props): ReactNode {
+export function MapControls({ country, onZoomIn, onZoomOut, onReset, onEdit }: Props): ReactNode {
   const styles = useStyles();
   return (
     <>
@@ -44,6 +51,16 @@ export function MapControls({ country, onZoomIn, onZoomOut, onReset }: Props): R
         <Divider inset={8} />
         <IconButton plain icon="remove" label="Zoom out" disabled={!onZoomOut} onPress={onZoomOut} />
       </View>
+      {onEdit && (
+        <IconButton
+          plain
+          icon="create-outline"
+          color="accent"
+          label="Edit this stay"
+          style={[styles.surface, styles.edit]}
+          onPress={onEdit}
+        />
+      )}
       {onReset && (
         <IconButton
           plain
@@ -81,5 +98,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
   },
   name: { flexShrink: 1 },
   zoom: { right: INSET, bottom: INSET },
+  edit: { left: INSET, top: INSET },
   reset: { left: INSET, bottom: INSET },
 }));

@@ -15,6 +15,7 @@ interface Props {
   scene: Scene;
   initialCamera: Camera;
   viewport: Size;
+  onEdit?: () => void;
 }
 
 function describeScene(scene: Scene): string {
@@ -22,12 +23,17 @@ function describeScene(scene: Scene): string {
   return `${subject}, with ${scene.waypoints.length > 0 ? 'your route' : 'no recorded locations'}`;
 }
 
-export function SceneView({ scene, initialCamera, viewport }: Props): ReactNode {
+export function SceneView({ scene, initialCamera, viewport, onEdit }: Props): ReactNode {
   const { liveCamera, frameCamera, setFrameCamera, animateCamera, gesture } = useMapCamera(
     initialCamera,
     viewport,
   );
-  const frame = buildFrame(scene, frameCamera, viewport, getControlBoxes(viewport, scene.country));
+  const frame = buildFrame(
+    scene,
+    frameCamera,
+    viewport,
+    getControlBoxes(viewport, scene.country, onEdit !== undefined),
+  );
   const hasMoved = getCameraKey(frameCamera) !== getCameraKey(initialCamera);
 
   /** Returns undefined at the scale limit. */
@@ -53,6 +59,7 @@ export function SceneView({ scene, initialCamera, viewport }: Props): ReactNode 
       </GestureDetector>
       <MapControls
         country={scene.country}
+        onEdit={onEdit}
         onZoomIn={createZoomHandler(ZOOM_STEP)}
         onZoomOut={createZoomHandler(1 / ZOOM_STEP)}
         onReset={hasMoved ? () => animateCamera(initialCamera) : undefined}

@@ -13,7 +13,7 @@ import {
 } from '../utils/atlas-format';
 
 /** Validates the header of `bytes`. Each record is parsed on first use and then cached. */
-export function openAtlas(bytes: Uint8Array): Atlas {
+function openAtlas(bytes: Uint8Array): Atlas {
   const view = openFile(bytes, ATLAS_SIGNATURE);
   const decoder = new TextDecoder();
   const getOffset = (index: number): number => view.getUint32(HEADER_BYTES + OFFSET_BYTES * index, true);

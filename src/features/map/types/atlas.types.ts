@@ -6,7 +6,7 @@ export interface Mainland {
   bounds: Box;
   /** A position on the main land mass. */
   anchor: XY;
-  /** The square root of the main land mass's area. */
+  /** The square root of the area of the largest land mass in `bounds`. */
   size: number;
 }
 

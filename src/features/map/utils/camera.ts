@@ -9,7 +9,7 @@ export const OVERSCAN = 140;
 const MAX_MAGNIFICATION = 2.1;
 
 /** The fraction of the viewport that framed content may fill, which leaves room for labels and controls. */
-const FIT_RATIO = { width: 0.64, height: 0.78 };
+const FIT_RATIO = { width: 0.6, height: 0.78 };
 /** The closest initial view of a route, about 2.5 km per point, so that a single point has context. */
 const ROUTE_SCALE = 16_000;
 /** The whole country is framed when that reduces the scale by at most this factor. */

@@ -60,6 +60,6 @@ export function buildFrame(
     ...cities,
     ...getNameCandidates('sea', tiles, camera.scale, bounds),
   ];
-  const labels = layOutLabels(candidates, { bounds, reservedBoxes, markers: allMarkers });
+  const labels = layOutLabels(candidates, { bounds, reservedBoxes, markers: allMarkers, route: stops });
   return { tiles: tiles.map((tile) => toTileDrawing(tile, scene.country)), stops, markers, locator, labels };
 }

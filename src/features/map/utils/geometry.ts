@@ -70,3 +70,21 @@ export function containsBox(outer: Box, inner: Box): boolean {
 export function containsPosition(box: Box, { x, y }: XY): boolean {
   return x >= box.left && x < box.right && y >= box.top && y < box.bottom;
 }
+
+/** Whether the line segment from `from` to `to` passes through `box`. */
+export function crossesBox(from: XY, to: XY, box: Box): boolean {
+  const isOutsideBounds =
+    (from.x < box.left && to.x < box.left) ||
+    (from.x > box.right && to.x > box.right) ||
+    (from.y < box.top && to.y < box.top) ||
+    (from.y > box.bottom && to.y > box.bottom);
+  if (isOutsideBounds) return false;
+
+  // The segment misses the box only if all four corners are on the same side of it.
+  const getSide = (x: number, y: number): number =>
+    Math.sign((to.x - from.x) * (y - from.y) - (to.y - from.y) * (x - from.x));
+  const { left, top, right, bottom } = box;
+  return (
+    Math.abs(getSide(left, top) + getSide(right, top) + getSide(left, bottom) + getSide(right, bottom)) < 4
+  );
+}

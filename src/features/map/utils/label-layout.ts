@@ -1,6 +1,6 @@
 import type { Box, XY } from '../types/geometry.types';
 import type { Label, LabelKind } from '../types/map.types';
-import { containsBox, createBox, intersectsBox } from './geometry';
+import { containsBox, createBox, crossesBox, intersectsBox } from './geometry';
 
 export interface LabelCandidate extends Pick<Label, 'kind' | 'text'> {
   /** The position that the label describes. */
@@ -86,17 +86,21 @@ interface Constraints {
   /** The areas under the map's controls. */
   reservedBoxes: readonly Box[];
   markers: readonly XY[];
+  /** The vertices of the route line. A label covers it only when no other side is free. */
+  route: readonly XY[];
 }
 
 /** Positions `candidates` in priority order, and drops those that collide or repeat an earlier text. */
 export function layOutLabels(
   candidates: readonly LabelCandidate[],
-  { bounds, reservedBoxes, markers }: Constraints,
+  { bounds, reservedBoxes, markers, route }: Constraints,
 ): Label[] {
   const markerBoxes = markers.map((marker) => createBox(marker, MARKER_SIZE));
   const occupiedBoxes = [...reservedBoxes];
   const touchesMarker = (box: Box): boolean => markerBoxes.some((other) => intersectsBox(box, other));
   const isOccupied = (box: Box): boolean => occupiedBoxes.some((other) => intersectsBox(box, other));
+  const coversRoute = (box: Box): boolean =>
+    route.some((vertex, index) => crossesBox(route[index - 1] ?? vertex, vertex, box));
   const labels = new Map<string, Label>();
 
   for (const candidate of candidates) {
@@ -106,9 +110,10 @@ export function layOutLabels(
     const metrics = LABEL_METRICS[candidate.kind];
     const isUnderMarker = dotBox !== null && touchesMarker(dotBox);
     const gap = isUnderMarker ? MARKED_CITY_GAP : metrics.gap;
-    const label = metrics.sides
+    const freeLabels = metrics.sides
       .map((side) => positionLabel(candidate, side, gap))
-      .find(({ box }) => containsBox(bounds, box) && !isOccupied(box) && !touchesMarker(box));
+      .filter(({ box }) => containsBox(bounds, box) && !isOccupied(box) && !touchesMarker(box));
+    const label = freeLabels.find(({ box }) => !coversRoute(box)) ?? freeLabels[0];
     if (!label) continue;
 
     labels.set(label.text, dotBox && !isUnderMarker ? { ...label, dot: candidate.anchor } : label);

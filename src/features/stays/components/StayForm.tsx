@@ -8,10 +8,13 @@ import {
   ChoiceRow,
   IconButton,
   LeaveGuard,
+  Row,
   RowGroup,
   Screen,
   Segments,
   showToast,
+  Stack,
+  Text,
   useAction,
 } from '@/components/ui';
 import { useCore, useLedger } from '@/features/days/hooks/use-ledger';
@@ -32,7 +35,8 @@ interface Props {
   saved?: Stay;
 }
 
-const WHEREABOUTS = [
+const ONGOING_LABEL = 'Are you still there?';
+const ONGOING_OPTIONS = [
   { value: true, label: 'Still here' },
   { value: false, label: 'I left' },
 ];
@@ -47,7 +51,10 @@ export function StayForm({ title, initial, saved }: Props): ReactNode {
     resolver: yupResolver(staySchema(today)),
   });
   const { isDirty } = useFormState({ control });
-  const [country, start, end] = useWatch({ control, name: ['country', 'start', 'end'] });
+  const [country, startValue, endValue] = useWatch({ control, name: ['country', 'start', 'end'] });
+  // An incomplete date is NaN. React Compiler compares dependencies with !==, so NaN would reload the plan forever.
+  const start = Number.isNaN(startValue) ? null : startValue;
+  const end = Number.isNaN(endValue) ? null : endValue;
   const [untouched] = useState<StayChoices>({
     ongoing: saved?.end === today ? saved.ongoing : true,
     replaces: saved?.replaces ?? false,
@@ -94,18 +101,32 @@ export function StayForm({ title, initial, saved }: Props): ReactNode {
       footer={<Button label="Save stay" busy={finish.busy || done} onPress={() => submit()} />}
     >
       <StayFieldset control={control} />
-      {mayBeOngoing(end, today, saved) && (
-        <Segments
-          label="Are you still there?"
-          options={WHEREABOUTS}
-          value={choices.ongoing}
-          onChange={(ongoing) => choose({ ongoing })}
-        />
+      {end !== null && mayBeOngoing(end, today, saved) && (
+        <Stack gap={6}>
+          <Text variant="bodyStrong" aria-hidden>
+            {ONGOING_LABEL}
+          </Text>
+          <Segments
+            label={ONGOING_LABEL}
+            options={ONGOING_OPTIONS}
+            value={choices.ongoing}
+            onChange={(ongoing) => choose({ ongoing })}
+          />
+        </Stack>
       )}
       {error !== undefined && (
         <Banner tone="danger" title="The preview couldn’t be worked out">
           <Button label="Try again" variant="secondary" onPress={reload} />
         </Banner>
+      )}
+      {plan === null && (
+        <RowGroup>
+          <Row
+            icon="eye-outline"
+            title="Check before you save"
+            detail="Choose a country and both dates to see what this stay changes."
+          />
+        </RowGroup>
       )}
       {plan && (
         <>

@@ -14,9 +14,12 @@ interface Props {
   onChange: (day: Day, ticked: boolean) => void;
 }
 
-function explain({ day, homeDay, locked }: TransitBox, { entry, after }: StayPlan): string {
+function describeBox({ day, homeDay, locked }: TransitBox, { entry, after }: StayPlan): string {
   if (locked) return 'Already marked. Open the day to change it.';
-  if (homeDay === null) return day === entry.start ? 'The day you arrived' : 'The day you left';
+  if (homeDay === null) {
+    if (day === entry.start) return 'The day you arrived';
+    return day === after.today ? 'Today' : 'Your last day there';
+  }
   const home = countryInSentence(recordOn(after, homeDay)?.primaryCountry ?? after.home);
   return `Likely a travel day: you were in ${home} the day ${homeDay < day ? 'before' : 'after'}.`;
 }
@@ -33,7 +36,7 @@ export function TransitBoxes({ plan, answers, onChange }: Props): ReactNode {
             key={box.day}
             kind="checkbox"
             title={`In transit on ${formatDay(box.day, plan.after.today)}`}
-            detail={explain(box, plan)}
+            detail={describeBox(box, plan)}
             checked={box.locked || (answers[box.day] ?? box.ticked)}
             disabled={box.locked}
             onChange={(ticked) => onChange(box.day, ticked)}

@@ -75,6 +75,12 @@ export function describeChange(before: Ledger, after: Ledger, stay: StayFields):
       note('shared', `${formatDay(day, today)} is a travel day, shared with ${names}.`);
     }
   }
+  const transitDates = recordsIn(after, { start: stay.start - 1, end: stay.end + 1 })
+    .filter(({ day, inTransit }) => inTransit && !recordOn(before, day)?.inTransit)
+    .map(({ day }) => formatDay(day, today));
+  if (transitDates.length > 0) {
+    note('uncounted', `${formatList(transitDates)} will be in transit and won’t count.`);
+  }
   if (!isForeign(stay.country, home)) {
     note('uncounted', `Days in ${countryInSentence(stay.country)} don’t count toward 330.`);
   } else if (taxHomeStart !== null && stay.start < taxHomeStart) {
