@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { createAlerts } from '@/features/alerts/services/alerts.service';
 import { HOUR_MS } from '@/utils/day';
-import { zoneOffsetReader } from '@/utils/zone-offset';
+import { createZoneOffsetReader } from '@/utils/zone-offset';
 import { addRules } from '../../../dev/scenario/rules';
 import { openApp } from '../../support/app';
 import { advanceClock, captureFix, openPaidApp } from '../../support/paid-app';
@@ -80,7 +80,7 @@ test('reminders stay at 9:00 local time across a daylight-saving transition', as
     stays: [{ country: 'DE', start: '2027-01-01', end: '2027-01-07' }],
     rules: SCHENGEN,
   });
-  app.services.clock.readZone = () => zoneOffsetReader('Europe/Berlin');
+  app.services.clock.readZone = () => createZoneOffsetReader('Europe/Berlin');
   await app.resume();
   expect(getPendingAlerts(app).slice(1, 3)).toEqual([
     ['2027-03-24T08:00', 'Schengen Area: 7 days left'],

@@ -8,10 +8,10 @@ import { useAlertsService } from '../hooks/use-alerts';
 import { AlertSettings } from './AlertSettings';
 
 /** The alert settings plus the date of the next alert scheduled for the rule with `ruleId`. */
-export function RuleAlerts({ ruleId }: { ruleId?: string }): ReactNode {
+export function RuleAlerts({ ruleId }: { ruleId: string }): ReactNode {
   const { today } = useLedger();
   const nextAlert = useStore(useAlertsService().store, ({ pending }) =>
-    pending.find(({ path }) => path === getRulePath(ruleId ?? '')),
+    pending.find(({ path }) => path === getRulePath(ruleId)),
   );
   return (
     <AlertSettings>
