@@ -32,8 +32,8 @@ export function BatchSummary({ preview }: { preview: BatchPreview }): ReactNode 
       <Stats
         items={[
           { label: countries === 1 ? 'Country' : 'Countries', value: countries },
-          { label: 'Full days abroad', value: signed(gained), color: gained < 0 ? 'warning' : undefined },
-          { label: 'Days changed', value: formatNumber(changed.length) },
+          { label: 'Full days', value: signed(gained), color: gained < 0 ? 'warning' : undefined },
+          { label: 'Changed', value: formatNumber(changed.length) },
         ]}
       />
       <Divider />

@@ -11,6 +11,8 @@ const SAMPLE_ROW_COUNT = 100;
 const MAX_COLUMN_COUNT = 100;
 
 const hasDate = ({ cells }: TextRow): boolean => cells.some(isDate);
+const hasOnlyLabels = ({ cells }: TextRow): boolean =>
+  !cells.some((cell) => /\d/.test(cell) || hasCountry(cell));
 
 /**
  * Returns the index of the row with the most known headings, or -1. A title row may contain dates, so the search
@@ -19,14 +21,15 @@ const hasDate = ({ cells }: TextRow): boolean => cells.some(isDate);
 function findHeaderIndex(rows: readonly TextRow[]): number {
   const datedRowCount = rows.filter(hasDate).length;
   let passedDatedRowCount = 0;
-  let best = { index: -1, headingCount: 0 };
+  let best = { index: -1, headingCount: -1 };
   for (const [index, row] of rows.entries()) {
     if (hasDate(row)) {
       passedDatedRowCount += 1;
       if (row.cells.some(hasCountry) || passedDatedRowCount * 2 > datedRowCount) break;
     } else if (row.cells.filter(Boolean).length > 1) {
       const headingCount = row.cells.filter(isKnownHeading).length;
-      if (headingCount > best.headingCount) best = { index, headingCount };
+      const mayBeHeader = headingCount > 0 || (passedDatedRowCount === 0 && hasOnlyLabels(row));
+      if (mayBeHeader && headingCount > best.headingCount) best = { index, headingCount };
     }
   }
   return best.index;
