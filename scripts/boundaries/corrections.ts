@@ -1,4 +1,4 @@
-/** Overrides for positions whose time zone does not determine the country. Disputed areas follow ISO 3166. */
+/** Overrides for positions whose time zone does not determine the country. See docs/boundaries.md. */
 import type { Region } from '@/features/geo/types/region.types';
 import { toRing } from './geometry/boxes';
 import { readCountryOutline } from './sources/countries';
@@ -67,6 +67,8 @@ export const SPLITS: Split[] = [
 export interface Island extends Region {
   name: string;
   position: LonLat;
+  /** Set where the default radius would overlap another country's territorial sea. */
+  claimRadiusM?: number;
 }
 
 export const ISLANDS: Island[] = [
@@ -95,5 +97,11 @@ export const ISLANDS: Island[] = [
   { name: 'Taisho', position: [124.558, 25.922], country: 'JP', zone: 'Asia/Tokyo' },
   { name: 'Bitra', position: [72.185, 11.598], country: 'IN', zone: 'Asia/Kolkata' },
   { name: 'Pedro Cays', position: [-77.76, 17.05], country: 'JM', zone: 'America/Jamaica' },
-  { name: 'Bogskär', position: [20.349, 59.504], country: 'AX', zone: 'Europe/Mariehamn' },
+  {
+    name: 'Bogskär',
+    position: [20.349, 59.504],
+    country: 'AX',
+    zone: 'Europe/Mariehamn',
+    claimRadiusM: 22_500,
+  },
 ];

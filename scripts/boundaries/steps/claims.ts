@@ -16,7 +16,7 @@ import { ZoneTiles } from '../sources/zone-tiles';
 import type { Claim } from '../types';
 
 /** Covers a small island's territorial sea, and is half the distance from Navassa to Haiti. */
-const ISLAND_CLAIM_RADIUS_M = 28_000;
+const DEFAULT_ISLAND_RADIUS_M = 28_000;
 /** The maximum distance between a border in the country outlines and the same border in the zones. */
 const OUTLINE_TOLERANCE_M = 2000;
 
@@ -26,7 +26,7 @@ export class ClaimResolver {
   private readonly splits = SPLITS.map((split) => ({ ...split, box: getBoundingBox(split.outline.flat()) }));
   private readonly islands = ISLANDS.map((island) => ({
     ...island,
-    box: padBox(getBoundingBox([island.position]), ISLAND_CLAIM_RADIUS_M),
+    box: padBox(getBoundingBox([island.position]), island.claimRadiusM ?? DEFAULT_ISLAND_RADIUS_M),
   }));
 
   constructor(private readonly clipper: Clipper) {}
@@ -74,8 +74,8 @@ export class ClaimResolver {
   private getIslandClaims(cell: Cell): Claim[] {
     return this.islands
       .filter(({ box }) => hasOverlap(box, cell.box))
-      .map(({ country, zone, position }) => {
-        const circle = createGeodesicBuffer(this.clipper, cell, [[position]], ISLAND_CLAIM_RADIUS_M);
+      .map(({ country, zone, position, claimRadiusM = DEFAULT_ISLAND_RADIUS_M }) => {
+        const circle = createGeodesicBuffer(this.clipper, cell, [[position]], claimRadiusM);
         return { country, zone, shape: this.clipper.intersectShapes(FULL_CELL, circle) };
       });
   }

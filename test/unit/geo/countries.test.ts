@@ -98,6 +98,10 @@ describe('the 12-nautical-mile rule', () => {
     expect(geo.countryAt(lat, lon)).toBe(country);
   });
 
+  test("does not extend the waters of Bogskär into Sweden's territorial sea", () => {
+    expect(geo.countryAt(59.48, 19.865)).toBe('SE');
+  });
+
   test('leaves no international waters in the Strait of Dover', () => {
     const crossing = Array.from({ length: 501 }, (_, step) =>
       geo.countryAt(51.13 - (0.26 * step) / 500, 1.37 + (0.21 * step) / 500),
