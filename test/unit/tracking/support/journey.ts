@@ -1,11 +1,11 @@
 import { geoInterpolate } from 'd3-geo';
 import { DAY_MS, dayAt, fromIso, HOUR_MS, MINUTE_MS } from '@/utils/day';
-import { zoneOffsetReader } from '@/utils/zone-offset';
+import { createZoneOffsetReader } from '@/utils/zone-offset';
 
 const defineStop = (latitude, longitude, timeZone) => ({
   latitude,
   longitude,
-  getOffset: zoneOffsetReader(timeZone),
+  getOffset: createZoneOffsetReader(timeZone),
 });
 
 /** Airports, except for the two ferry ports and Tijuana. */
