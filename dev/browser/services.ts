@@ -1,4 +1,3 @@
-import { enableScreens } from 'react-native-screens';
 import { showToast } from '@/components/ui';
 import { bundledAsset } from '@/services/assets/bundled-asset';
 import { newId, phoneDevice } from '@/services/device/phone-device';
@@ -6,6 +5,7 @@ import type { Services } from '@/services/services.types';
 import { browserClock } from './clock';
 import { browserExports } from './exports';
 import { browserFilePicker } from './file-picker';
+import { hideInactiveScreens } from './inactive-screens';
 import { browserLocation } from './location';
 import { browserNetwork } from './network';
 import { browserNotifier } from './notifier';
@@ -14,8 +14,7 @@ import { browserPrinter } from './printer';
 import { browserSqlite } from './sqlite';
 import { browserWidgets } from './widgets';
 
-// Hides the tabs that are not in front, as a phone does by default.
-enableScreens();
+hideInactiveScreens();
 
 type LocaleWithWeeks = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
 
