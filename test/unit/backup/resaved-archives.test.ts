@@ -42,6 +42,14 @@ test('restores files saved with a byte order mark and CRLF line endings', async 
   await expectIdenticalRestore(mapFiles(([path, text]) => [path, `\ufeff${text.replace(/\r?\n/g, '\r\n')}`]));
 });
 
+test.each(['2025-03-01 12:00:00Z', '2025-03-01T17:30:00.000000+05:30', '2025-03-02T01:00:00+13:00'])(
+  'restores the equivalent timestamp %s',
+  async (timestamp) => {
+    const text = files[POINT_FILE].replace('2025-03-01T12:00:00.000Z', timestamp);
+    await expectIdenticalRestore({ ...files, [POINT_FILE]: text });
+  },
+);
+
 test.each([
   [
     'semicolons and decimal commas',

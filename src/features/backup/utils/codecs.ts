@@ -1,3 +1,4 @@
+import { parseTime } from '@/features/imports/utils/locations/parse-values';
 import { parseIso, toIso } from '@/utils/day';
 
 /** Converts between a stored value and its readable form in a backup file. */
@@ -7,18 +8,15 @@ export interface Codec {
   decode(encoded: unknown): unknown;
 }
 
-const TIMESTAMP_PATTERN = /^\d{4}-\d\d-(\d\d)T\d\d:\d\d:\d\d(?:\.\d{3})?Z$/;
+const UTC_OFFSET_SUFFIX = /(Z|[+-]\d\d:?\d\d)$/;
 
 export function formatTimestamp(timestamp: number): string {
   return new Date(timestamp).toISOString();
 }
 
-/** Parses an ISO 8601 UTC timestamp into epoch milliseconds. Returns NaN for any other text. */
+/** Parses an ISO 8601 timestamp into epoch milliseconds. Returns NaN if it is invalid or has no UTC offset. */
 export function parseTimestamp(text: string): number {
-  const dayOfMonth = Number(TIMESTAMP_PATTERN.exec(text)?.[1]);
-  const timestamp = Date.parse(text);
-  // Date.parse rolls February 30 over into March instead of rejecting it.
-  return new Date(timestamp).getUTCDate() === dayOfMonth ? timestamp : NaN;
+  return UTC_OFFSET_SUFFIX.test(text) ? parseTime(text).timestamp : NaN;
 }
 
 /** Creates a codec for a nullable value that is encoded as a string. Unparseable input decodes to NaN. */

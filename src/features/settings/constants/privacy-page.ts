@@ -18,7 +18,7 @@ export const PRIVACY_CLAUSES: readonly Clause[] = [
   {
     title: 'Photos and files',
     paragraphs: [
-      'When you fill gaps from photos, Daymark reads where and when each was taken, and keeps only that. Files you import are read on this phone.',
+      'When you fill gaps from photos, Daymark reads where and when each was taken, and keeps only that. Your phone may first download a photo that it stores in the cloud. Files you import are read on this phone.',
     ],
   },
   {
