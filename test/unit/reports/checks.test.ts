@@ -41,3 +41,27 @@ test('flags a full foreign day on either side of a day wholly in the US', async 
 test('flags no travel day when the trips share their end dates', async () => {
   expect((await getChecks(EXPAT_2025)).missingTravelDays).toEqual([]);
 });
+
+test('flags no travel day when a recorded flight reached foreign airspace before midnight', async () => {
+  const fixes = [
+    { at: '2025-06-01T12:00:00-04:00', lat: 40.71, lon: -74.0 },
+    { at: '2025-06-01T23:30:00-04:00', lat: 48.5, lon: -72.0, speed: 240 },
+    { at: '2025-06-02T11:00:00+01:00', lat: 51.51, lon: -0.12 },
+  ];
+  const { period, checks } = getFiling(await openApp({ today: '2025-06-03', fixes }), 2025);
+  expect(period.fullDays).toBe(1);
+  expect(checks.missingTravelDays).toEqual([]);
+});
+
+test('flags a travel day when an override replaces a recorded arrival', async () => {
+  const fixes = [
+    { at: '2025-06-01T12:00:00-04:00', lat: 40.71, lon: -74.0 },
+    { at: '2025-06-02T11:00:00+01:00', lat: 51.51, lon: -0.12 },
+  ];
+  const checks = await getChecks({
+    today: '2025-06-03',
+    fixes,
+    edits: [{ date: '2025-06-02', country: 'GB' }],
+  });
+  expect(checks.missingTravelDays).toEqual([fromIso('2025-06-02')]);
+});

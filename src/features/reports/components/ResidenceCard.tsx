@@ -8,6 +8,11 @@ import type { Residence, ResidenceFiling } from '../types/filing.types';
 import { explainFiling, getFilingFigures, getTestResult } from '../utils/describe-filing';
 import { HOUSING_NAMES } from '../utils/form-lines';
 
+interface Props {
+  filing: ResidenceFiling;
+  onSave: SaveAnswers;
+}
+
 function ResidenceSummary({
   residence: { country, start, end, housing },
 }: {
@@ -27,38 +32,34 @@ function ResidenceSummary({
   );
 }
 
-/** Lines 10 and 11: the residence, and whether it covers a whole tax year. */
-export function ResidenceCard({
-  filing,
-  onSave,
-}: {
-  filing: ResidenceFiling;
-  onSave: SaveAnswers;
-}): ReactNode {
+/** Opens the sheet that enters or edits the residence. */
+export function ResidenceButton({ filing, onSave }: Props): ReactNode {
   const [isEditing, setIsEditing] = useState(false);
-  const { residence } = filing;
   return (
-    <Card>
-      <CardHeader icon="home-outline" caption="Residence">
-        {residence && <Pill {...getTestResult(filing)} />}
-      </CardHeader>
-      {residence ? (
-        <>
-          <ResidenceSummary residence={residence} />
-          <Divider />
-          <Stats items={getFilingFigures(filing)} />
-          <Divider />
-        </>
-      ) : (
-        <Text variant="figure">Where do you live abroad?</Text>
-      )}
-      <Text variant="detail">{explainFiling(filing)}</Text>
+    <>
       <Button
-        label={residence ? 'Edit residence' : 'Enter your residence'}
-        variant={residence ? 'secondary' : 'primary'}
+        label={filing.residence ? 'Edit residence' : 'Enter your residence'}
+        variant={filing.residence ? 'secondary' : 'primary'}
         onPress={() => setIsEditing(true)}
       />
       {isEditing && <ResidenceSheet filing={filing} onSave={onSave} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
+
+/** Lines 10 and 11: the residence, and whether it covers a whole tax year. */
+export function ResidenceCard({ filing, onSave }: Props): ReactNode {
+  return (
+    <Card>
+      <CardHeader icon="home-outline" caption="Residence">
+        <Pill {...getTestResult(filing)} />
+      </CardHeader>
+      {filing.residence && <ResidenceSummary residence={filing.residence} />}
+      <Divider />
+      <Stats items={getFilingFigures(filing)} />
+      <Divider />
+      <Text variant="detail">{explainFiling(filing)}</Text>
+      <ResidenceButton filing={filing} onSave={onSave} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { Chip, ChoiceRow, CountryField, Inline, RowGroup, Stack, Text } from '@/components/ui';
 import { ControlledDateField } from '../components/ControlledDateField';
 import type { SaveAnswers } from '../hooks/use-filing';
@@ -83,12 +84,13 @@ export function ResidenceSheet({ filing: { residence, ledger, year }, onSave, on
         )}
         <Inline role="radiogroup" aria-label="Kind of home" gap={8} wrap>
           {HOUSING_KINDS.map((kind) => (
-            <Chip
-              key={kind}
-              label={HOUSING_NAMES[kind]}
-              selected={housing.field.value === kind}
-              onPress={() => housing.field.onChange(kind)}
-            />
+            <View key={kind} style={{ flexGrow: 1, flexShrink: 1 }}>
+              <Chip
+                label={HOUSING_NAMES[kind]}
+                selected={housing.field.value === kind}
+                onPress={() => housing.field.onChange(kind)}
+              />
+            </View>
           ))}
         </Inline>
       </Stack>

@@ -8,7 +8,7 @@ import { buildDayListCsv, buildSummaryCsv } from '../utils/tax-csv';
 type FileServices = Pick<Services, 'assets' | 'printer'>;
 
 /** A kind of file that a filing can be exported as. */
-export interface TaxOutput {
+interface TaxOutput {
   title: string;
   detail: string;
   format: FileFormat;

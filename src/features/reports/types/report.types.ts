@@ -2,7 +2,7 @@ import type { CountryCode } from '@/utils/countries';
 import type { Day, DayRange } from '@/utils/day';
 import type { TaxTest } from './tax.types';
 
-export type ReportKind = 'trips' | TaxTest | 'backup';
+type ReportKind = 'trips' | TaxTest | 'backup';
 
 /** An exported file. It lives on this device only, so a backup does not carry it. */
 export interface Report {

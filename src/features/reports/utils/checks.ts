@@ -22,15 +22,18 @@ const MESSAGES: Record<FindingKind, (duration: string) => string> = {
     `${duration} in Cuba, counted here. Time there in breach of US travel restrictions doesn’t qualify.`,
 };
 
-function isWhollyAtHome(record: DayRecord | undefined): boolean {
-  if (!record || record.inTransit || record.countries.length === 0) return false;
-  return !record.countries.some((country) => isForeign(country, 'US'));
+function isWhollyAtHome({ inTransit, countries }: DayRecord): boolean {
+  return !inTransit && countries.length > 0 && !countries.some((country) => isForeign(country, 'US'));
 }
 
-function isMissingTravelDay(ledger: Ledger, { day, reason }: DayRecord): boolean {
+function isMissingTravelDay(ledger: Ledger, { day, reason, source }: DayRecord): boolean {
   // A claimed day is a travel day that the user has already reviewed.
   if (reason === 'claimed') return false;
-  return isWhollyAtHome(recordOn(ledger, day - 1)) || isWhollyAtHome(recordOn(ledger, day + 1));
+  return [recordOn(ledger, day - 1), recordOn(ledger, day + 1)].some((neighbor) => {
+    if (!neighbor || !isWhollyAtHome(neighbor)) return false;
+    // If both days come from points, those points show a flight in foreign airspace at midnight.
+    return source === 'manual' || neighbor.source === 'manual';
+  });
 }
 
 export function runChecks(ledger: Ledger, range: DayRange): Checks {

@@ -120,7 +120,8 @@ export function buildFiling(ledger: Ledger, answers: TaxAnswers): Filing {
     : buildResidenceFiling(ledger, answers);
 }
 
-/** Whether the filing has any travel (presence test) or a residence (residence test) to report. */
+/** Whether the filing has a residence (residence test) or a trip in the tax year (presence test). */
 export function hasContent(filing: Filing): boolean {
-  return filing.test === 'presence' ? filing.visits.length > 0 : filing.residence !== null;
+  if (filing.test === 'residence') return filing.residence !== null;
+  return tripsIn(filing.ledger, yearRange(filing.year)).length > 0;
 }

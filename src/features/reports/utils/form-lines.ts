@@ -53,7 +53,7 @@ export const VISIT_TABLES: Record<TaxTest, { line: number; columns: string[] }> 
   },
 };
 
-export interface FormLine {
+interface FormLine {
   line: number;
   label: string;
   /** Empty for a blank line. */

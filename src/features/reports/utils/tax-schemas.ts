@@ -15,7 +15,7 @@ export interface ResidenceFields {
   housing: Housing;
 }
 
-export type WorkFields = Pick<UsWork, 'days' | 'income'>;
+type WorkFields = Pick<UsWork, 'days' | 'income'>;
 
 /** The Latin letters and punctuation that the font embedded in the IRS form has glyphs for. */
 const LATIN_TEXT =

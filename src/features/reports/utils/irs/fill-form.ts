@@ -47,7 +47,8 @@ export async function fillForm(filing: Filing, assets: Assets): Promise<Uint8Arr
   const fieldsByName = new Map(form.getFields().map((field) => [field.getName(), field]));
   for (const [name, text] of textFields) {
     const field = fieldsByName.get(name);
-    if (!(field instanceof PDFTextField)) throw new Error(`${blankForm.assetPath} has no text field ${name}.`);
+    if (!(field instanceof PDFTextField))
+      throw new Error(`${blankForm.assetPath} has no text field ${name}.`);
     fillTextField(field, text, font);
   }
   for (const name of checkBoxes) form.getCheckBox(name).check();
