@@ -49,7 +49,10 @@ test('the country search finds common names', async ({ page }) => {
 
 test('a typed date and a picked date both reach the preview', async ({ page }) => {
   await visit(page, '/stays/new?country=PT', { today: TODAY });
-  await getField(page, 'First day').pressSequentially('6/3/25');
+  await getField(page, 'First day').focus();
+  // react-native-web selects the text in a zero-delay timer after focus, which would swallow the first key.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  await page.keyboard.type('6/3/25');
   await getButton(page, 'Calendar for Last day').click();
   await getButton(page, 'June 12, 2025').click();
   await expect(getText(page, 'Jun 3 – 12, 2025 · 10 days')).toBeVisible();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, useWindowDimensions } from 'react-native';
 import type { ColorName } from '@/theme/colors';
 import { TOUCH_SIZE } from '@/theme/theme';
 import { makeStyles, useTheme } from '@/theme/use-theme';
@@ -17,6 +17,9 @@ interface ButtonProps extends TouchableProps {
   /** Shares a row equally with the buttons beside it. */
   grow?: boolean;
 }
+
+/** The width, at the default text size, below which a `grow` button wraps to its own row. */
+const GROW_BASIS = 140;
 
 const LABEL_COLORS: Record<Variant, ColorName> = {
   primary: 'onAccent',
@@ -38,12 +41,18 @@ export function Button({
 }: ButtonProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, styles[variant], grow && styles.grow, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        grow && [styles.grow, { flexBasis: GROW_BASIS * fontScale }],
+        style,
+      ]}
       {...rest}
     >
       {busy && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
@@ -110,7 +119,7 @@ const useStyles = makeStyles(({ colors, sizes, shadows }) => ({
   },
   tinted: { minHeight: sizes.smallButtonHeight, backgroundColor: colors.accentTint },
   link: { paddingHorizontal: 8 },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  grow: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
   icon: {
     width: TOUCH_SIZE,

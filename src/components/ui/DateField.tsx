@@ -37,7 +37,7 @@ export function DateField({ value = null, min, max, onChange, onBlur, ...field }
       <TextField
         {...field}
         value={Object.is(read(typed), value) ? typed : written}
-        placeholder={device.dateOrder() === 'month-first' ? 'MM/DD/YYYY' : 'DD/MM/YYYY'}
+        placeholder={device.dateOrder() === 'month-first' ? 'mm/dd/yyyy' : 'dd/mm/yyyy'}
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         selectTextOnFocus

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Flag, IconButton, Inline, Stack, Text, Touchable } from '@/components/ui';
 import { makeStyles } from '@/theme/use-theme';
 import { countryName } from '@/utils/countries';
@@ -7,6 +7,9 @@ import type { Day } from '@/utils/day';
 import { formatNumber, formatRange, plural } from '@/utils/format';
 import { formatRowDates } from '../utils/timeline';
 import type { Trip } from '../utils/trips';
+
+/** Above this font scale the day count moves under the dates, which leaves room for the country name. */
+const LARGE_FONT_SCALE = 1.3;
 
 interface Props {
   trip: Trip;
@@ -19,6 +22,7 @@ interface Props {
 /** A trip that opens its first day, beside a button that only puts it on the map. */
 export function TripRow({ trip, today, selected, onOpen, onSelect }: Props): ReactNode {
   const styles = useStyles();
+  const isLargeText = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   const name = `${countryName(trip.country)}, ${formatRange(trip)}`;
   return (
     <View style={[styles.row, selected && styles.selected]}>
@@ -32,15 +36,16 @@ export function TripRow({ trip, today, selected, onOpen, onSelect }: Props): Rea
         <Stack gap={1} grow>
           <Text variant="label">{countryName(trip.country)}</Text>
           <Text variant="detail">{formatRowDates(trip, today)}</Text>
+          {isLargeText && <Text variant="detail">{plural(trip.days, 'day')}</Text>}
         </Stack>
-        <Inline gap={0} align="baseline" style={styles.days}>
-          <Text variant="label" color={selected ? 'accent' : 'heading'} maxFontSizeMultiplier={1.3}>
-            {formatNumber(trip.days)}
-          </Text>
-          <Text variant="detail" maxFontSizeMultiplier={1.3}>
-            {trip.days === 1 ? ' day' : ' days'}
-          </Text>
-        </Inline>
+        {!isLargeText && (
+          <Inline gap={0} align="baseline" style={styles.days}>
+            <Text variant="label" color={selected ? 'accent' : 'heading'}>
+              {formatNumber(trip.days)}
+            </Text>
+            <Text variant="detail">{trip.days === 1 ? ' day' : ' days'}</Text>
+          </Inline>
+        )}
       </Touchable>
       <IconButton
         plain
