@@ -10,6 +10,8 @@ export const getField = (page, name) => page.getByRole('textbox', { name, exact:
 export const getStat = (page, label, value) =>
   page.getByRole('group', { name: `${label}: ${value}`, exact: true });
 
+export const openDeveloperPanel = (page) => page.getByRole('button', { name: 'Developer panel' }).click();
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** Locates Home's count of full days in the best 12-month window. */

@@ -91,7 +91,7 @@ function renderRingPane(theme: WidgetTheme, count: WidgetCount): ReactElement {
   return (
     <FlexWidget
       {...getLinkProps(count.link, count.summary)}
-      style={{ ...getPaneStyle(theme, 45), paddingHorizontal: scaleSize(theme, 8), alignItems: 'center' }}
+      style={{ ...getPaneStyle(theme, 45), paddingHorizontal: scaleSize(theme, 11), alignItems: 'center' }}
     >
       {renderHeader(theme, count)}
       <OverlapWidget style={{ width: scaleSize(theme, ringSize), height: scaleSize(theme, ringSize) }}>
