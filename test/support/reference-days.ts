@@ -12,13 +12,20 @@ function isFastLeg(from, to, minKilometres, minMetresPerSecond) {
   return metres > minKilometres * 1000 && metres / seconds >= minMetresPerSecond;
 }
 
-function isStray(previous, point, next) {
+/** `previous` is the last counted point before `points[index]`. */
+function isStray(previous, points, index) {
+  const isElsewhere = (other) => other.country !== points[index].country;
+  const firstIndex =
+    points.findLastIndex((other, otherIndex) => otherIndex < index && isElsewhere(other)) + 1;
+  const nextIndex = points.findIndex((other, otherIndex) => otherIndex > index && isElsewhere(other));
+  const [first, last, next] = [points[firstIndex], points[nextIndex - 1], points[nextIndex]];
   if (!previous?.country || previous.country !== next?.country) return false;
-  return (
-    point.country !== previous.country &&
-    next.timestamp - previous.timestamp <= 48 * HOUR_MS &&
-    (isFastLeg(previous, point, 100, 1300 / 3.6) || isFastLeg(point, next, 100, 1300 / 3.6))
-  );
+  if (next.timestamp - previous.timestamp > 48 * HOUR_MS) return false;
+
+  const isJumpIn = isFastLeg(previous, first, 100, 1300 / 3.6);
+  const isJumpOut = isFastLeg(last, next, 100, 1300 / 3.6);
+  if (first === last) return isJumpIn || isJumpOut;
+  return isJumpIn && isJumpOut && last.timestamp - first.timestamp <= 3 * HOUR_MS;
 }
 
 function isAirborne(previous, point, next) {
@@ -50,7 +57,7 @@ function getCountedPoints(geo, fixes) {
   }));
   const points = [];
   allPoints.forEach((point, index) => {
-    if (!isStray(points.at(-1), point, allPoints[index + 1])) points.push(point);
+    if (!isStray(points.at(-1), allPoints, index)) points.push(point);
   });
   points.forEach((point, index) => {
     point.airborne = isAirborne(points[index - 1], point, points[index + 1]);

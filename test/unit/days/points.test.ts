@@ -31,3 +31,25 @@ test('a point is thinned when the next point of its local date arrives after UTC
   await app.capture([toFix(createNewYorkFix('21:00'))]);
   expect(getRecord(app, JUNE_2).pointCount).toBe(2);
 });
+
+describe('several fixes on another continent between two in Lisbon', () => {
+  async function getCountries(lisbonTimes, newYorkTimes) {
+    const app = await openWithFixes([
+      ...lisbonTimes.map((time) => createFix(`02T${time}`, 'lisbon')),
+      ...newYorkTimes.map((time) => createFix(`02T${time}`, 'newYorkAirport')),
+    ]);
+    return getRecord(app, JUNE_2).countries;
+  }
+
+  test('are stray when both legs are impossible', async () => {
+    expect(await getCountries(['08:00', '12:00'], ['08:30', '09:30', '11:30'])).toEqual(['PT']);
+  });
+
+  test('are counted when one leg is possible', async () => {
+    expect(await getCountries(['01:00', '12:00'], ['10:30', '11:30'])).toEqual(['PT', 'US']);
+  });
+
+  test('are counted when they span more than 3 hours', async () => {
+    expect(await getCountries(['08:00', '12:00'], ['08:30', '11:31'])).toEqual(['PT', 'US']);
+  });
+});

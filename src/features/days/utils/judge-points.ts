@@ -15,6 +15,8 @@ const JUMP: Pace = { metres: 100_000, speed: 1300 / 3.6 };
 const FLIGHT: Pace = { metres: 50_000, speed: 130 };
 const FLIGHT_ALTITUDE_M = 9000;
 const STRAY_REACH_MS = 48 * HOUR_MS;
+/** A longer run could be the real position, with the points on both sides of it wrong. */
+const MAX_STRAY_RUN_MS = 3 * HOUR_MS;
 const VAGUE_REACH_MS = 12 * HOUR_MS;
 const MAX_METRES_PER_DEGREE = 112_000;
 
@@ -22,6 +24,13 @@ const MAX_METRES_PER_DEGREE = 112_000;
 interface Case extends Judgement {
   point: Point;
   open: boolean;
+}
+
+/** Consecutive points in one country. */
+interface Run {
+  cases: Case[];
+  first: Point;
+  last: Point;
 }
 
 function exceeds(pace: Pace, from: Point, to: Point): boolean {
@@ -63,25 +72,49 @@ function withoutSupersededPhotos(cases: Case[]): Case[] {
   });
 }
 
-function isStray(before: Point, point: Point, after: Point): boolean {
-  return (
-    point.countryCode !== before.countryCode &&
-    before.countryCode === after.countryCode &&
-    before.countryCode !== null &&
-    after.timestamp - before.timestamp <= STRAY_REACH_MS &&
-    (exceeds(JUMP, before, point) || exceeds(JUMP, point, after))
-  );
+/** Groups consecutive cases whose points have the same `countryCode`. */
+function groupByCountry(cases: Case[]): Run[] {
+  const runs: Run[] = [];
+  let run: Run | undefined;
+  for (const item of cases) {
+    if (run?.last.countryCode === item.point.countryCode) {
+      run.cases.push(item);
+      run.last = item.point;
+    } else {
+      run = { cases: [item], first: item.point, last: item.point };
+      runs.push(run);
+    }
+  }
+  return runs;
 }
 
-function withoutStrays(cases: Case[]): Case[] {
-  let before: Point | undefined;
-  return cases.filter((item, index) => {
-    const after = cases[index + 1]?.point;
-    if (item.open && before && after && isStray(before, item.point, after)) item.verdict = 'stray';
-    if (item.verdict === 'stray') return false;
-    before = item.point;
-    return true;
+/** A single point is stray when either leg is impossible. A longer run needs both, and must be short. */
+function isStrayRun(before: Point, { first, last }: Run, after: Point): boolean {
+  const isEnclosed =
+    before.countryCode !== null &&
+    before.countryCode === after.countryCode &&
+    after.timestamp - before.timestamp <= STRAY_REACH_MS;
+  if (!isEnclosed) return false;
+  const isJumpIn = exceeds(JUMP, before, first);
+  const isJumpOut = exceeds(JUMP, last, after);
+  if (first === last) return isJumpIn || isJumpOut;
+  return isJumpIn && isJumpOut && last.timestamp - first.timestamp <= MAX_STRAY_RUN_MS;
+}
+
+/** Marks stray points, and returns the other cases. */
+function excludeStrays(cases: Case[]): Case[] {
+  const runs = groupByCountry(cases);
+  const counted: Case[] = [];
+  runs.forEach((run, index) => {
+    const before = counted.at(-1)?.point;
+    const after = runs[index + 1]?.first;
+    const isStray = before !== undefined && after !== undefined && isStrayRun(before, run, after);
+    for (const item of run.cases) {
+      if (item.open && isStray) item.verdict = 'stray';
+      if (item.verdict !== 'stray') counted.push(item);
+    }
   });
+  return counted;
 }
 
 function isAirborne(before: Point | undefined, point: Point, after: Point | undefined): boolean {
@@ -117,7 +150,7 @@ export function judgePoints(points: readonly Point[], since = -Infinity): Judgem
       countedIn: open ? point.countryCode : point.countedIn,
     };
   });
-  const counted = withoutStrays(withoutSupersededPhotos(cases));
+  const counted = excludeStrays(withoutSupersededPhotos(cases));
   const grounded = counted.filter((item, index) => {
     if (item.open && isAirborne(counted[index - 1]?.point, item.point, counted[index + 1]?.point)) {
       item.verdict = 'airborne';

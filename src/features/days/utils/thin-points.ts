@@ -9,7 +9,6 @@ const SAME_PLACE_M = 25_000;
 function saysTheSame(kept: Point, point: Point): boolean {
   return (
     point.verdict === kept.verdict &&
-    point.verdict !== 'stray' &&
     point.source === kept.source &&
     point.countryCode === kept.countryCode &&
     point.nearbyCountries === kept.nearbyCountries &&
