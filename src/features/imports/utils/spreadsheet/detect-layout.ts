@@ -11,8 +11,9 @@ const SAMPLE_ROW_COUNT = 100;
 const MAX_COLUMN_COUNT = 100;
 
 const hasDate = ({ cells }: TextRow): boolean => cells.some(isDate);
+/** Two-letter cells count as labels, because headings such as "Do" and "Al" are also country codes. */
 const hasOnlyLabels = ({ cells }: TextRow): boolean =>
-  !cells.some((cell) => /\d/.test(cell) || hasCountry(cell));
+  !cells.some((cell) => /\d/.test(cell) || (cell.length > 2 && hasCountry(cell)));
 
 /**
  * Returns the index of the row with the most known headings, or -1. A title row may contain dates, so the search
