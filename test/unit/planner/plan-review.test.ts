@@ -87,6 +87,10 @@ describe('from day 60 of a Schengen stay whose last safe day is March 31', () =>
     );
   });
 
+  test('a trip beyond the window states no departure', () => {
+    expect(reviewTrips(createTrip('AT', '2025-11-01', '2025-11-10'))[0].ruleChecks[0].leaveBy).toBeNull();
+  });
+
   test('a ten-day trip in the same window moves the departure ten days earlier', () => {
     expect(describeVerdict(reviewTrips(tenDaysInMay)[0], ledger.today)).toBe('Fits if you leave by Mar 21');
   });

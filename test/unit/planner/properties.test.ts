@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { reviewPlans } from '@/features/planner/utils/plan-review';
+import { ruleStatus } from '@/features/visas/utils/rule-status';
 import { addStay, createCalendar, findFirstDayOver } from '../../support/reference-visa-count';
 import {
   chainLegs,
@@ -77,7 +78,8 @@ describe.each(RULE_VARIANTS)('planning under a $kind rule counted by $counting',
 
   test('a trip’s first day over equals that of the plain count', () => {
     assertProperty((scenario, { plan, ruleChecks: [check] }) => {
-      const departure = check.leaveBy ?? scenario.plans[0].start;
+      const { lastSafeDay, today } = ruleStatus(scenario.ledger, scenario.rule);
+      const departure = check.leaveBy ?? Math.min(lastSafeDay ?? today, scenario.plans[0].start);
       expect(check.firstDayOver).toBe(findPlanOverstay(scenario, plan, departure));
     });
   });

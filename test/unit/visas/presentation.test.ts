@@ -42,6 +42,16 @@ describe('the status text', () => {
     });
   });
 
+  test('does not assert an overstay that rests on presumed days', () => {
+    const ledger = createLedger('2025-04-10', [
+      ['JP', '2025-01-01', '2025-01-10'],
+      ['JP', '2025-04-01', '2025-04-10'],
+    ]);
+    expect(describeOverstay(ruleStatus(ledger, createPresetRule('japan'))).title).toBe(
+      'You may have overstayed',
+    );
+  });
+
   test('does not call exceeding a tax limit an overstay', () => {
     const ledger = createLedger('2025-08-01', [['ES', '2025-01-01', '2025-08-01']]);
     expect(describeOverstay(ruleStatus(ledger, createPresetRule('spain-tax'))).title).toBe(

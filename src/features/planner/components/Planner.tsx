@@ -24,7 +24,7 @@ export function Planner(): ReactNode {
           <EmptyState
             icon="airplane-outline"
             title="Try a trip before you book it"
-            message="See whether it fits your rules, how long it could be, and what it does to your 330 days."
+            message="See if it fits your rules, and what it does to your 330-day count."
           >
             <Button label="Plan a trip" onPress={() => navigation.navigate('AddPlan')} />
           </EmptyState>

@@ -25,8 +25,8 @@ export interface PlanUsage {
 export interface RuleCheck extends PlanUsage {
   rule: VisaRule;
   /**
-   * The day on which the figures assume that the user leaves the area. Null if the user is outside it, or
-   * stays until the first planned trip.
+   * The day on which the figures assume that the current stay ends. Null if they do not depend on that day,
+   * or if the stay lasts until the first planned trip.
    */
   leaveBy: Day | null;
   /** `leaveBy` is earlier than both the last safe day and the first planned trip. */

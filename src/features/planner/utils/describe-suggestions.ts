@@ -29,24 +29,18 @@ export function listDateOptions(
   today: Day,
 ): DateOption[] {
   const { start, end } = plan;
-  const createEndOption = (newEnd: Day, note: string): DateOption => ({
+  const createEndOption = (newEnd: Day, condition = ''): DateOption => ({
     kind: newEnd < end ? 'shorten' : 'extend',
     start,
     end: newEnd,
     title: `${newEnd < end ? 'Shorten' : 'Extend'} to ${plural(newEnd - start + 1, 'day')}`,
-    detail: `Ends ${formatDay(newEnd, today)}, ${note}`,
+    detail: `Ends ${formatDay(newEnd, today)}${condition}`,
   });
 
   const options: DateOption[] = [];
-  if (latestEnd !== null && latestEnd !== end) {
-    const note =
-      latestEnd === latestEndLeavingToday
-        ? 'the longest that fits'
-        : 'without cutting your current stay short';
-    options.push(createEndOption(latestEnd, note));
-  }
+  if (latestEnd !== null && latestEnd !== end) options.push(createEndOption(latestEnd));
   if (latestEndLeavingToday !== null && latestEndLeavingToday !== latestEnd && latestEndLeavingToday < end) {
-    options.push(createEndOption(latestEndLeavingToday, 'if your current stay ends today'));
+    options.push(createEndOption(latestEndLeavingToday, ', if your current stay ends today'));
   }
   if (laterStart !== null) {
     const range = { start: laterStart, end: laterStart + end - start };

@@ -23,19 +23,32 @@ function listAffectedPlans(schedule: Schedule, plan: PlannedTrip): PlannedTrip[]
   });
 }
 
+/** Whether the end date of the current stay changes the figures of `plan`. */
+function dependsOnCurrentStay(schedule: Schedule, plan: PlannedTrip): boolean {
+  const { today } = schedule.status;
+  const defaultDeparture = getDefaultDeparture(schedule);
+  if (defaultDeparture === today) return false;
+  const ifStaying = measurePlan(schedule, plan, defaultDeparture);
+  const ifLeaving = measurePlan(schedule, plan, today);
+  return ifStaying.peak !== ifLeaving.peak || ifStaying.firstDayOver !== ifLeaving.firstDayOver;
+}
+
 function checkRule(schedule: Schedule, plan: PlannedTrip): RuleCheck {
-  const { rule, today, inArea } = schedule.status;
+  const { rule, today } = schedule.status;
+  const defaultDeparture = getDefaultDeparture(schedule);
+  const isDependent = dependsOnCurrentStay(schedule, plan);
   const affectedPlans = listAffectedPlans(schedule, plan);
   const departure = Math.min(
-    findLatestDeparture(schedule, plan) ?? today,
+    isDependent ? (findLatestDeparture(schedule, plan) ?? today) : defaultDeparture,
     ...affectedPlans.map((later) => findLatestDeparture(schedule, later) ?? Infinity),
   );
-  const leavesBeforePlans = inArea && schedule.plans.every(({ start }) => departure < start);
+  const mustLeaveEarly = departure < defaultDeparture;
+  const leavesBeforePlans = schedule.plans.every(({ start }) => departure < start);
   return {
     ...measurePlan(schedule, plan, departure),
     rule,
-    leaveBy: leavesBeforePlans ? departure : null,
-    mustLeaveEarly: departure < getDefaultDeparture(schedule),
+    leaveBy: mustLeaveEarly || (isDependent && leavesBeforePlans) ? departure : null,
+    mustLeaveEarly,
     brokenPlans: affectedPlans.filter((later) => findLatestDeparture(schedule, later) === null),
     constrainedPlans: affectedPlans.filter((later) => findLatestDeparture(schedule, later) !== null),
   };

@@ -1,16 +1,21 @@
 import type { Ledger } from '@/features/days/types/day.types';
 import type { VisaRule } from '@/features/visas/types/rule.types';
 import type { RuleStatus } from '@/features/visas/types/status.types';
-import type { PlanReview, Schedule } from '../types/check.types';
+import type { PlanCheck, PlanReview, Schedule } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
 import { checkPlan } from './plan-check';
 import { listUpcomingPlans } from './plans';
-import { createSchedules, isPlanInArea } from './schedule';
+import { createSchedules } from './schedule';
 import { suggestAlternatives } from './suggestions';
 
-function findEarlierDeadline(schedules: readonly Schedule[], plan: PlannedTrip): RuleStatus | undefined {
+/** Skips the rules whose check already states a departure day. */
+function findEarlierDeadline(
+  schedules: readonly Schedule[],
+  { plan, ruleChecks }: PlanCheck,
+): RuleStatus | undefined {
+  const statedRules = ruleChecks.filter(({ leaveBy }) => leaveBy !== null).map(({ rule }) => rule);
   return schedules
-    .filter((schedule) => schedule.plans[0] === plan && !isPlanInArea(schedule, plan))
+    .filter(({ plans, status }) => plans[0] === plan && !statedRules.includes(status.rule))
     .map((schedule) => schedule.status)
     .find(({ inArea, lastSafeDay, today }) => inArea && (lastSafeDay ?? today) < plan.start);
 }
@@ -21,7 +26,7 @@ export function reviewPlan(schedules: readonly Schedule[], plan: PlannedTrip): P
   return {
     ...check,
     ...suggestAlternatives(schedules, check),
-    earlierDeadline: findEarlierDeadline(schedules, plan),
+    earlierDeadline: findEarlierDeadline(schedules, check),
   };
 }
 

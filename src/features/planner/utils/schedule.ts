@@ -6,7 +6,7 @@ import { projectCurrentStay, projectItinerary } from '@/features/visas/utils/pro
 import { activeStatuses } from '@/features/visas/utils/rule-status';
 import { dailyCounts, usageIn } from '@/features/visas/utils/usage';
 import { calendarCutoff, windowOn } from '@/features/visas/utils/window';
-import type { Day } from '@/utils/day';
+import type { Day, DayRange } from '@/utils/day';
 import { memoize } from '@/utils/memoize';
 import type { PlanUsage, Schedule } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
@@ -35,26 +35,34 @@ export function listLaterPlans({ plans }: Schedule, plan: PlannedTrip): PlannedT
   return plans.slice(plans.indexOf(plan) + 1);
 }
 
-/** Lists the later trips in the rule's area whose window can contain a day of `plan`, if it lasts through `end`. */
+/** Returns a lower bound for the days that can count during `plan`, which limits the cost of projecting it. */
+function getLookbackStart(schedule: Schedule, plan: PlannedTrip): Day {
+  const { plans, status } = schedule;
+  if (status.rule.kind !== 'visit') return calendarCutoff(status.rule)(plan.start);
+  let visitStart = plan.start;
+  for (const previous of plans.slice(0, plans.indexOf(plan)).reverse()) {
+    const hasNightOutside = !isPlanInArea(schedule, previous) && previous.start < visitStart;
+    if (hasNightOutside || previous.end + 1 < visitStart) return previous.end;
+    visitStart = previous.start;
+  }
+  return -Infinity;
+}
+
+/** Lists the later trips in the rule's area whose count can include a day of `plan`, if it lasts through `end`. */
 export function listDependentPlans(schedule: Schedule, plan: PlannedTrip, end: Day): PlannedTrip[] {
-  const getWindowStart = calendarCutoff(schedule.status.rule);
   return listLaterPlans(schedule, plan).filter(
-    (later) => isPlanInArea(schedule, later) && getWindowStart(later.start) <= end,
+    (later) => isPlanInArea(schedule, later) && getLookbackStart(schedule, later) <= end,
   );
 }
 
-/** Projects the schedule through `lastDay`, with the current stay in the rule's area ending on `departure`. */
+/** Projects the schedule over `range`, with the current stay in the rule's area ending on `departure`. */
 export function projectSchedule(
   { ledger, status, plans }: Schedule,
   departure: Day,
-  lastDay: Day,
+  range: DayRange,
 ): Itinerary {
-  return projectItinerary(
-    ledger,
-    status.rule,
-    [...projectCurrentStay(ledger, status, departure), ...plans],
-    lastDay,
-  );
+  const stays = [...projectCurrentStay(ledger, status, departure), ...plans];
+  return projectItinerary(ledger, status.rule, stays, range);
 }
 
 /** `plan` must be an element of `schedule.plans`. */
@@ -63,7 +71,10 @@ export function measurePlan(schedule: Schedule, plan: PlannedTrip, departure: Da
   // The next trip decides where the last night is spent. The one after it is excluded, because a same-day
   // re-entry would reset the visit count and hide an overstay on this trip's last day.
   const plans = schedule.plans.slice(0, schedule.plans.indexOf(plan) + 2);
-  const itinerary = projectSchedule({ ...schedule, plans }, departure, plan.end);
+  const itinerary = projectSchedule({ ...schedule, plans }, departure, {
+    start: getLookbackStart(schedule, plan),
+    end: plan.end,
+  });
   const range = { start: Math.max(plan.start, today), end: plan.end };
   const counts = dailyCounts(itinerary, rule, range);
   const { unknown } = usageIn(itinerary, rule, {
@@ -113,8 +124,9 @@ export function findLatestDeparture(schedule: Schedule, plan: PlannedTrip): Day 
 
 /** Returns the latest end of the current stay that suits every trip that can fit. */
 export function findCommonDeparture(schedule: Schedule): Day {
+  const defaultDeparture = getDefaultDeparture(schedule);
   const departures = schedule.plans
-    .filter((plan) => isPlanInArea(schedule, plan))
+    .filter((plan) => isPlanInArea(schedule, plan) && getLookbackStart(schedule, plan) <= defaultDeparture)
     .map((plan) => findLatestDeparture(schedule, plan) ?? Infinity);
-  return Math.min(getDefaultDeparture(schedule), ...departures);
+  return Math.min(defaultDeparture, ...departures);
 }

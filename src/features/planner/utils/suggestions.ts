@@ -1,4 +1,4 @@
-import { findEarliestEntry } from '@/features/visas/utils/stay-limit';
+import { findEarliestEntry, firstDayOverFrom } from '@/features/visas/utils/stay-limit';
 import { rangeLength, type Day } from '@/utils/day';
 import type { PlanCheck, PlanSuggestions, Schedule } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
@@ -21,14 +21,16 @@ interface Constraint {
   departure: Day;
 }
 
-/** Searches up to the next trip's first day, since trips cannot overlap. */
+/** The search is bounded by the next trip's first day, and by the limit with no earlier days used. */
 function findLatestEndForRule({ schedule, departure }: Constraint, plan: PlannedTrip): Day | null {
-  const { today } = schedule.status;
-  const maxEnd = listLaterPlans(schedule, plan)[0]?.start ?? today + HORIZON_DAYS;
+  const { rule, today } = schedule.status;
+  const minEnd = Math.max(plan.start, today);
+  const nextStart = listLaterPlans(schedule, plan)[0]?.start ?? today + HORIZON_DAYS;
+  const maxEnd = Math.min(nextStart, firstDayOverFrom(rule, [], minEnd));
   const protectedPlans = listDependentPlans(schedule, plan, maxEnd).filter((later) =>
     isWithinLimit(omitPlan(schedule, plan), later, today),
   );
-  return findLastDay({ start: Math.max(plan.start, today), end: maxEnd }, (end) => {
+  return findLastDay({ start: minEnd, end: maxEnd }, (end) => {
     const candidate = { ...plan, end };
     const candidateSchedule = { ...schedule, plans: replacePlan(schedule.plans, candidate) };
     return [candidate, ...protectedPlans].every((trip) => isWithinLimit(candidateSchedule, trip, departure));
@@ -44,7 +46,10 @@ function findLatestEnd(constraints: readonly Constraint[], plan: PlannedTrip): D
 
 function findLaterStartForRule({ schedule, departure }: Constraint, plan: PlannedTrip): Day | null {
   const earlierPlans = schedule.plans.slice(0, schedule.plans.indexOf(plan));
-  const itinerary = projectSchedule({ ...schedule, plans: earlierPlans }, departure, plan.start + 1);
+  const itinerary = projectSchedule({ ...schedule, plans: earlierPlans }, departure, {
+    start: -Infinity,
+    end: plan.start + 1,
+  });
   return findEarliestEntry(itinerary, schedule.status.rule, plan.start + 1, rangeLength(plan));
 }
 

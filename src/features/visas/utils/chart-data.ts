@@ -47,7 +47,10 @@ export function buildChartData(ledger: Ledger, status: RuleStatus, forecast?: Fo
   };
   const projectCounts = (projectedStays: readonly ProjectedStay[], end: number): number[] => [
     status.used,
-    ...dailyCounts(projectItinerary(ledger, rule, projectedStays, end + 1), rule, { start: today + 1, end }),
+    ...dailyCounts(projectItinerary(ledger, rule, projectedStays, { start: -Infinity, end }), rule, {
+      start: today + 1,
+      end,
+    }),
   ];
   // The extra day keeps the last safe night in the area, for rules that count midnights.
   const stayPastDeadline = projectCurrentStay(ledger, status, departure + 1);

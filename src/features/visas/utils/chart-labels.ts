@@ -50,12 +50,9 @@ function createTodayBadge(scale: ChartScale, { today, used, inArea }: RuleStatus
       Math.min(Math.max(y, plot.top + 4), plot.top + plot.height - offsetY),
     );
   }
-  return positionLabel(
-    scale,
-    label,
-    Math.max(x, minX),
-    y - plot.top > 2 * offsetY ? y - offsetY : y + offsetY,
-  );
+  if (y - plot.top > 2 * offsetY) return positionLabel(scale, label, Math.max(x, minX), y - offsetY);
+  const belowX = inArea ? x + width / 2 : x - width / 2;
+  return positionLabel(scale, label, Math.max(belowX, minX), y + offsetY);
 }
 
 /** Lists labels in priority order, without those that would overlap an earlier one. */

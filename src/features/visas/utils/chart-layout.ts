@@ -61,7 +61,8 @@ export function listMonthTicks({ getX }: ChartScale, range: DayRange): { day: Da
   for (let start = monthOf(range.start).start; start <= range.end; start = monthOf(start, 1).start) {
     const { year, month } = partsOf(start);
     const day = start + 14;
-    if (day < range.start || day > range.end || (year * 12 + month - 1) % step !== 0) continue;
+    const isInPlot = day >= range.start && getX(day) + MIN_TICK_SPACING / 2 <= getX(range.end);
+    if (!isInPlot || (year * 12 + month - 1) % step !== 0) continue;
     ticks.push({ day, label: month === 1 && step > 1 ? String(year) : monthName(month).slice(0, 3) });
   }
   return ticks;

@@ -24,7 +24,7 @@ export function summarizeStatus(status: RuleStatus): StatusSummary {
     return {
       caption: 'Over the limit',
       headline: `${plural(overBy, unit)} over`,
-      detail: `You’ve used ${plural(used, unit)}, and the limit is ${formatNumber(rule.maxDays)}.`,
+      detail: `${plural(used, unit)} used. The limit is ${formatNumber(rule.maxDays)}.`,
     };
   }
   if (lastSafeDay === null)
@@ -41,7 +41,10 @@ export function summarizeStatus(status: RuleStatus): StatusSummary {
 }
 
 /** States the consequence of exceeding the limit. A custom rule can be either a visa or a tax limit. */
-export function describeOverstay({ rule, inArea }: RuleStatus): { title: string; message: string } {
+export function describeOverstay({ rule, inArea, overBy, presumedDays }: RuleStatus): {
+  title: string;
+  message: string;
+} {
   const purpose = findSourcePreset(rule)?.purpose;
   if (purpose === 'tax') {
     return {
@@ -49,7 +52,8 @@ export function describeOverstay({ rule, inArea }: RuleStatus): { title: string;
       message: 'Check the trips that count, then ask a tax adviser what you need to file.',
     };
   }
-  const title = purpose === 'stay' ? 'You have overstayed' : 'You have stayed longer than this rule allows';
+  const subject = presumedDays >= overBy ? 'You may have' : 'You have';
+  const title = `${subject} ${purpose === 'stay' ? 'overstayed' : 'stayed longer than this rule allows'}`;
   const message = inArea
     ? 'An overstay can mean a fine or an entry ban. Leave as soon as you can, or contact the immigration office.'
     : 'An overstay can affect your next entry.';

@@ -22,14 +22,16 @@ export function projectCurrentStay(ledger: Ledger, status: RuleStatus, departure
 }
 
 /** A stay's last day ends in `OUTSIDE` unless another stay covers the next day. */
-function groupCountriesByDay(stays: readonly ProjectedStay[]): Map<Day, CountryCode[]> {
-  const countriesByDay = new Map<Day, CountryCode[]>();
+function groupCountriesByDay(stays: readonly ProjectedStay[]): Map<Day, readonly CountryCode[]> {
+  const countriesByDay = new Map<Day, readonly CountryCode[]>();
+  const appendCountries = (day: Day, countries: readonly CountryCode[]): void => {
+    countriesByDay.set(day, countriesByDay.get(day)?.concat(countries) ?? countries);
+  };
   for (const { country, start, end } of stays) {
-    for (let day = start; day <= end; day += 1) {
-      countriesByDay.set(day, countriesByDay.get(day)?.concat(country) ?? [country]);
-    }
+    const countries = [country];
+    for (let day = start; day <= end; day += 1) appendCountries(day, countries);
   }
-  for (const { end } of stays) if (!countriesByDay.has(end + 1)) countriesByDay.get(end)?.push(OUTSIDE);
+  for (const { end } of stays) if (!countriesByDay.has(end + 1)) appendCountries(end, OUTSIDE_ONLY);
   return countriesByDay;
 }
 
@@ -47,30 +49,33 @@ function projectDay(day: Day, countries: readonly CountryCode[], record?: DayRec
 }
 
 /**
- * Extends the ledger through `lastDay` with `stays`, which must be in travel order. Future days without a
- * stay are outside every area. A stay changes a past day only if the day is a gap and the stay is in `area`.
+ * Extends the ledger with `stays`, which must be in travel order. The result is valid within `range`. Future
+ * days without a stay are outside every area. A stay changes a past day only if the day is a gap and the
+ * stay is in `area`.
  */
 export function projectItinerary(
   ledger: Ledger,
   area: Area,
   stays: readonly ProjectedStay[],
-  lastDay: Day,
+  range: DayRange,
 ): Itinerary {
   const { today } = ledger;
-  const isInArea = areaTest(area);
-  const countriesByDay = groupCountriesByDay(stays);
-  const start = Math.min(today, ...stays.map((stay) => stay.start));
-  const days: Whereabouts[] = ledger.days.slice(0, Math.max(0, start - ledger.firstDay));
+  const countriesByDay = groupCountriesByDay(stays.filter((stay) => stay.end >= range.start));
+  const futureDays: Whereabouts[] = [];
+  for (let day = Math.max(today + 1, range.start); day <= range.end; day += 1) {
+    futureDays.push(projectDay(day, countriesByDay.get(day) ?? OUTSIDE_ONLY));
+  }
+  if (range.start > today) return { firstDay: range.start, days: futureDays };
 
-  for (let day = start; day <= today; day += 1) {
+  const isInArea = areaTest(area);
+  const firstChangedDay = Math.min(today, ...stays.map((stay) => stay.start));
+  const days: Whereabouts[] = ledger.days.slice(0, Math.max(0, firstChangedDay - ledger.firstDay));
+  for (let day = firstChangedDay; day <= today; day += 1) {
     const record = recordOn(ledger, day);
     const countries = countriesByDay.get(day);
     const fillsGap = (record?.isGap ?? true) && countries?.some((country) => isInArea(country, day));
     if (countries && (day === today || fillsGap)) days.push(projectDay(day, countries, record));
     else days.push(record ?? projectDay(day, OUTSIDE_ONLY));
   }
-  for (let day = today + 1; day <= lastDay; day += 1) {
-    days.push(projectDay(day, countriesByDay.get(day) ?? OUTSIDE_ONLY));
-  }
-  return { firstDay: Math.min(start, ledger.firstDay), days };
+  return { firstDay: Math.min(firstChangedDay, ledger.firstDay), days: days.concat(futureDays) };
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card, Flag, Inline, Stack, Stats, Text } from '@/components/ui';
 import { useTheme } from '@/theme/use-theme';
+import type { Day } from '@/utils/day';
 import { formatDay, formatNumber, plural } from '@/utils/format';
 import type { RuleKind } from '../../types/rule.types';
 import type { RuleStatus } from '../../types/status.types';
@@ -16,6 +17,11 @@ const WINDOW_START_LABELS: Record<RuleKind, string> = {
 };
 /** The longest headline that fits beside the flag in the `hero` variant. */
 const MAX_HERO_LENGTH = 13;
+
+/** Omits the year for a day in the last 365, so that three figures fit on a narrow screen. */
+function formatWindowStart(day: Day, today: Day): string {
+  return today - day < 365 ? formatDay(day, day) : formatDay(day);
+}
 
 export function StatusCard({ status }: { status: RuleStatus }): ReactNode {
   const { layout } = useTheme();
@@ -54,7 +60,7 @@ export function StatusCard({ status }: { status: RuleStatus }): ReactNode {
           },
           ...(windowStart === null
             ? []
-            : [{ label: WINDOW_START_LABELS[rule.kind], value: formatDay(windowStart, today) }]),
+            : [{ label: WINDOW_START_LABELS[rule.kind], value: formatWindowStart(windowStart, today) }]),
         ]}
       />
       {notes.length > 0 && <Text variant="small">{notes.join(' ')}</Text>}

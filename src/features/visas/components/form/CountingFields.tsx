@@ -4,7 +4,7 @@ import { ChoiceRow, RowGroup, Section } from '@/components/ui';
 import type { Counting, RuleFields } from '../../types/rule.types';
 
 const COUNTING_OPTIONS: { value: Counting; title: string; detail: string }[] = [
-  { value: 'presence', title: 'Any time there', detail: 'Entry and exit days both count, as for most visas' },
+  { value: 'presence', title: 'Any time there', detail: 'Entry and exit days count, as for visas' },
   { value: 'midnight', title: 'There at midnight', detail: 'Only nights count, as for some tax rules' },
 ];
 
