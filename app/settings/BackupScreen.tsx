@@ -1,5 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { BackHeader, Banner, Button, ProgressBar, Screen, Section, useAction } from '@/components/ui';
+import {
+  BackHeader,
+  Banner,
+  Button,
+  Loading,
+  ProgressBar,
+  Screen,
+  Section,
+  useAction,
+} from '@/components/ui';
 import { LastBackupCard } from '@/features/backup/components/LastBackupCard';
 import { RowCountsCard } from '@/features/backup/components/RowCountsCard';
 import { useBackupStatus } from '@/features/backup/hooks/use-backup-status';
@@ -29,7 +38,7 @@ export function BackupScreen(): ReactNode {
         <>
           {backupAction.busy && <ProgressBar label="Making your backup" value={progress} max={1} />}
           <Button
-            label="Back up now"
+            label={backupAction.busy ? 'Making your backup' : 'Back up now'}
             icon="share-outline"
             busy={backupAction.busy}
             onPress={() => backupAction.run()}
@@ -43,6 +52,7 @@ export function BackupScreen(): ReactNode {
           <Button label="Try again" variant="secondary" grow onPress={reloadSummary} />
         </Banner>
       )}
+      {!summary && summaryError === undefined && <Loading label="Counting your records" />}
       {summary && (
         <Section
           caption="What goes in"

@@ -21,12 +21,12 @@ interface Props {
 }
 
 export function RowCountsCard({ rowCounts, currentRowCounts }: Props): ReactNode {
-  const cellProps = { align: 'right', maxFontSizeMultiplier: 1.3, style: styles.cell } as const;
+  const cellProps = { align: 'right', style: styles.cell } as const;
   return (
     <Card>
       <Stack gap={9}>
         {currentRowCounts && (
-          <Inline aria-hidden gap={8} style={styles.header}>
+          <Inline aria-hidden gap={8} style={styles.cells}>
             <Text variant="small" {...cellProps}>
               Now
             </Text>
@@ -48,19 +48,20 @@ export function RowCountsCard({ rowCounts, currentRowCounts }: Props): ReactNode
                 role="group"
                 aria-label={`${label}: ${currentCount ? `${currentCount} now, ${count} in the backup` : count}`}
                 gap={8}
+                wrap
               >
                 <Icon name={icon} size={18} color="accent" />
-                <Text maxFontSizeMultiplier={1.3} style={styles.label}>
-                  {label}
-                </Text>
-                {currentCount && (
-                  <Text color="secondary" {...cellProps}>
-                    {currentCount}
+                <Text>{label}</Text>
+                <Inline gap={8} style={styles.cells}>
+                  {currentCount && (
+                    <Text color="secondary" {...cellProps}>
+                      {currentCount}
+                    </Text>
+                  )}
+                  <Text variant="bodyStrong" color={isDecrease ? 'warning' : undefined} {...cellProps}>
+                    {count}
                   </Text>
-                )}
-                <Text variant="bodyStrong" color={isDecrease ? 'warning' : undefined} {...cellProps}>
-                  {count}
-                </Text>
+                </Inline>
               </Inline>
             </Fragment>
           );
@@ -71,7 +72,6 @@ export function RowCountsCard({ rowCounts, currentRowCounts }: Props): ReactNode
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'flex-end' },
-  label: { flex: 1 },
-  cell: { minWidth: 58 },
+  cells: { marginLeft: 'auto' },
+  cell: { minWidth: 56 },
 });
