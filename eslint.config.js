@@ -83,8 +83,8 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/services/assets/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
-  // The boundary builder installs its own packages.
-  { files: ['scripts/boundaries/**'], rules: { 'import/no-unresolved': 'off' } },
+  // The boundary and map builders install their own packages.
+  { files: ['scripts/{boundaries,map}/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['test/**'],

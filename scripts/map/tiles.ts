@@ -9,7 +9,7 @@ import type { NamedPosition } from './cities';
 import type { Land } from './lands';
 import { findInteriorPosition, getPolygonBounds, getRingArea, simplifyPolygons } from './shapes';
 
-export interface Layers {
+interface Layers {
   lands: Land[];
   lakes: Polygon[];
   cities: NamedPosition[];

@@ -9,7 +9,7 @@ const LIGHT_MAP_COLORS = {
   seaLabel: '#48648C',
 };
 
-export type MapColors = typeof LIGHT_MAP_COLORS;
+type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
   water: '#0E1A2F',
