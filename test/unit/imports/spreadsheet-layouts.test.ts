@@ -1,3 +1,4 @@
+import { fromIso } from '@/utils/day';
 import { parseLines, readFixture } from '../../support/imports';
 
 describe('one row per stay', () => {
@@ -32,6 +33,12 @@ describe('one row per stay', () => {
       'a visa expiry column',
       ['Visa end date,Country,Start,End', ...dataRows.map((row) => `2025-06-30,${row}`)],
     ],
+    [
+      'a return flight column',
+      ['Country,Arrived,Left,Return flight', ...dataRows.map((row) => `${row},2025-06-30`)],
+    ],
+    ['only a country of residence', ['Country of residence,From,To', ...dataRows]],
+    ['full-width characters', ['ＰＴ,２０２５-04-02,2025-04-23', dataRows[1]]],
     ['a yes/no column and no header', dataRows.map((row) => `No,${row}`)],
     ['five-digit amounts and no header', dataRows.map((row) => `45000,${row}`)],
   ])('reads a file with %s', async (_, lines) => {
@@ -51,9 +58,15 @@ describe('one row per stay', () => {
     expect(stays).toEqual([expected]);
   });
 
-  test('Departed is the start when the other date is Returned', async () => {
-    const { stays } = await parseLines(['Returned,Departed,Country', '2025-04-23,2025-04-02,Portugal']);
-    expect(stays).toEqual(['PT 2025-04-02 2025-04-23']);
+  test.each([
+    ['Returned,Departed', '2025-04-23,2025-04-02'],
+    ['Departure,Arrival', '2025-04-02,2025-04-23'],
+    ['Exit US,Entry US', '2025-04-02,2025-04-23'],
+  ])('reads %s as a round trip from home', async (headings, dates) => {
+    expect(await parseLines([`${headings},Country`, `${dates},Portugal`])).toMatchObject({
+      stays: ['PT 2025-04-02 2025-04-23'],
+      homeTravelDays: [fromIso('2025-04-02'), fromIso('2025-04-23')],
+    });
   });
 });
 
@@ -71,6 +84,14 @@ describe('one row per crossing or day', () => {
   test('an empty From column is not taken for the start date', async () => {
     const { stays } = await parseLines(['Date,From,To', '2025-06-20,,Japan'], ['arrival']);
     expect(stays).toEqual(['JP 2025-06-20 2025-07-01']);
+  });
+
+  test('a visa’s expiry date is not taken for the end of a stay', async () => {
+    const { stays } = await parseLines(
+      ['Country,Arrival,Visa valid until', 'Japan,2025-03-20,2025-06-18'],
+      ['arrival'],
+    );
+    expect(stays).toEqual(['JP 2025-03-20 2025-07-01']);
   });
 
   test('an unreadable crossing still ends the stay before it', async () => {
@@ -166,6 +187,14 @@ describe('questions', () => {
   test('three date columns without a header take the answered start and end', async () => {
     const { stays } = await parseLines(['France,2025-01-15,2025-04-02,2025-04-23'], ['2', '3']);
     expect(stays).toEqual(['FR 2025-04-02 2025-04-23']);
+  });
+
+  test('a second date column with an unclear heading can be declined as the end', async () => {
+    const { stays } = await parseLines(
+      ['Date,Country,Paid', '2025-04-02,FR,2025-06-01', '2025-04-03,FR,2025-06-01'],
+      ['none'],
+    );
+    expect(stays).toEqual(['FR 2025-04-02 2025-04-03']);
   });
 
   test('scattered single dates stay single days when the user says so', async () => {

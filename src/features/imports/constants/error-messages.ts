@@ -22,7 +22,7 @@ export const ERROR_MESSAGES = {
   onlyTimelineEdits:
     'This Takeout file holds only Timeline edits. Google now keeps the history on your phone, so export your Timeline from there.',
   noDates:
-    'This file isn’t an unedited Google Timeline or GPX export, and has no column of dates. A spreadsheet needs one row for each stay, with its country, first day and last day, such as Portugal, 2025-04-02, 2025-04-23.',
+    'This file isn’t an unedited Google Timeline or GPX export, and has no column of dates with a day, month and year. A spreadsheet needs one row for each stay, with its country, first day and last day, such as Portugal, 2025-04-02, 2025-04-23.',
   coordinateColumns:
     'This spreadsheet lists positions, not stays. Export the track as GPX, or add a Country column.',
 };

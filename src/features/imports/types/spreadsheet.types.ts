@@ -32,6 +32,8 @@ export interface DateColumns {
   hasDateHeadings: boolean;
   /** Whether the dates are those of leaving and returning home, as under "Departed" and "Returned". */
   isRoundTrip: boolean;
+  /** Whether the end column is headed as a departure and precedes the start column. */
+  isDepartureFirst: boolean;
 }
 
 export interface CountryColumns {

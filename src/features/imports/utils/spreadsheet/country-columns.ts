@@ -53,7 +53,11 @@ export async function findCountryColumns(
   sampleRowCount: number,
   askQuestion: AskQuestion,
 ): Promise<CountryColumns> {
-  const candidates = columns.filter((column) => mayHoldCountries(column, sampleRowCount));
+  const visitColumns = columns.filter((column) => mayHoldCountries(column, sampleRowCount));
+  const candidates =
+    visitColumns.length > 0
+      ? visitColumns
+      : columns.filter(({ heading }) => heading === 'country of residence');
   const origin = candidates.length > 1 ? findColumn(candidates, HEADINGS.origin) : undefined;
   const country = await selectCountryColumn(
     candidates.filter((column) => column !== origin),

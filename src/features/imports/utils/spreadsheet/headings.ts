@@ -4,9 +4,11 @@ import type { Column } from '../../types/spreadsheet.types';
 export const HEADINGS = {
   start:
     /\b(start|begin|from\b|first|since|entry|enter|arriv|in\b|checkin|von\b|einreise|anreise|ankunft|debut|desde|inicio|entrada|llegada)/,
-  end: /\b(end|to\b|last|until|till|through|thru|finish|exit|out\b|checkout|bis\b|ausreise|abreise|fin\b|hasta|salida)/,
-  departure: /\b(depart|left|leav|outbound)/,
-  return: /\b(return|back\b|inbound)/,
+  end: /\b(end|to\b|last|until|till|through|thru|finish|stop\b|exit|out\b|checkout|bis\b|ausreise|abreise|fin\b|hasta|salida)/,
+  departure: /\b(depart|left|leav|exit|outbound|out\b)/,
+  return: /\b(return|back\b|inbound|re ?entry)/,
+  /** Columns of dates that are not travel dates. */
+  unrelatedDate: /\b(expir|valid|deadline|must|book|issu|creat|updat|modif)/,
   country: /\b(countr|nation\b|destination|location|place|where|land\b|pays|pais|iso\b|to\b)/,
   /** Columns that can hold country names or look-alike codes without saying where the user was. */
   unrelatedCountry: /\b(passport|citizen|nationality|residen|home|issu|currency|airport|port\b)|^state\b/,

@@ -58,7 +58,7 @@ function isNonDataRow(row: TextRow, layout: SpreadsheetLayout): boolean {
 
 /** Caches the result per distinct cell, so that each spelling of "Georgia" prompts only once. */
 function createCountryResolver({ header }: SpreadsheetLayout, askQuestion: AskQuestion): ResolveCountries {
-  const isTripExport = header.join() === TRIP_EXPORT_HEADER;
+  const isTripExport = header.filter(Boolean).join() === TRIP_EXPORT_HEADER;
   const cache = new Map<string, CountryCode[]>();
   return async (row, column) => {
     const cell = getCell(row, column);

@@ -32,8 +32,15 @@ export async function askColumn(
   const selectedIndex = await askSingleChoice(
     askQuestion,
     `Which column holds ${role}?`,
-    'More than one column of this spreadsheet could.',
-    columns.map(({ index, label, samples }) => ({ value: String(index), title: label, detail: samples[0] })),
+    'The headings of this spreadsheet don’t make it clear.',
+    [
+      ...columns.map(({ index, label, samples }) => ({
+        value: String(index),
+        title: label,
+        detail: samples[0],
+      })),
+      { value: 'none', title: 'There is no such column' },
+    ],
   );
   return columns.find(({ index }) => String(index) === selectedIndex);
 }

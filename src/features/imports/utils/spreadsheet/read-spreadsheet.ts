@@ -14,6 +14,7 @@ import type {
 import { detectLayout } from './detect-layout';
 import { parseRows } from './parse-rows';
 import { resolveRanges } from './resolve-ranges';
+import { hasReversedDates, swapDates } from './reversed-dates';
 import { splitRows } from './split-rows';
 
 type LineMessage = Pick<InvalidRow, 'lineNumber' | 'message'>;
@@ -43,7 +44,10 @@ function toDiagnostics(messages: LineMessage[]): Diagnostic[] {
 export async function readSpreadsheet(text: string, context: SpreadsheetContext): Promise<ParsedSpreadsheet> {
   const { today } = context;
   const layout = await detectLayout(splitRows(text), context.askQuestion);
-  const rows = await parseRows(layout, context);
+  const parsedRows = await parseRows(layout, context);
+  const isReversed = hasReversedDates(layout, parsedRows);
+  const rows = isReversed ? parsedRows.map(swapDates) : parsedRows;
+  const isRoundTrip = layout.isRoundTrip || (isReversed && layout.isDepartureFirst);
   const skipped: LineMessage[] = rows.filter((row) => !row.isValid);
   const warnings: LineMessage[] = [];
   const stays: StayDraft[] = [];
@@ -59,7 +63,7 @@ export async function readSpreadsheet(text: string, context: SpreadsheetContext)
     const warning = getRangeWarning(range, today);
     if (warning) warnings.push({ lineNumber, message: warning });
     for (const country of countries) stays.push({ country, start, end: Math.min(end, today) });
-    if (layout.isRoundTrip) homeTravelDays.push(...(openEnd ? [start] : [start, end]));
+    if (isRoundTrip) homeTravelDays.push(...(openEnd ? [start] : [start, end]));
   }
 
   const dayCount = stays.reduce((sum, stay) => sum + rangeLength(stay), 0);

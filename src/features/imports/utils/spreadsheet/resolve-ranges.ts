@@ -8,6 +8,7 @@ import type {
   ValidRow,
 } from '../../types/spreadsheet.types';
 import { askBlankEndMeaning, askRowMeaning, type BlankEndMeaning } from './questions';
+import { hasEndDate } from './reversed-dates';
 
 type DatedRow = ParsedRow & { start: Day };
 
@@ -15,8 +16,6 @@ type DatedRow = ParsedRow & { start: Day };
 const MAX_DAILY_GAP_FRACTION = 0.1;
 
 const isValidRow = (row: ParsedRow): row is ValidRow => row.isValid;
-const hasEndDate = (row: ParsedRow): row is ValidRow & { end: Day } =>
-  row.isValid && typeof row.end === 'number';
 
 function toRange({ lineNumber, countries, statedDayCount, start }: ValidRow, end: Day): RowRange {
   return { lineNumber, countries, statedDayCount, start, end };
@@ -36,13 +35,6 @@ function sortRows(rows: readonly ParsedRow[]): DatedRow[] {
   const datedRows = rows.filter((row): row is DatedRow => row.start !== null);
   if ((datedRows[0]?.start ?? 0) > (datedRows.at(-1)?.start ?? 0)) datedRows.reverse();
   return datedRows.sort((a, b) => a.start - b.start);
-}
-
-/** Swaps `start` and `end` in every row when most rows have the later date first. */
-function swapReversedColumns(rows: readonly ParsedRow[]): readonly ParsedRow[] {
-  const balance = rows.filter(hasEndDate).reduce((sum, { start, end }) => sum + Math.sign(end - start), 0);
-  if (balance >= 0) return rows;
-  return rows.map((row) => (hasEndDate(row) ? { ...row, start: row.end, end: row.start } : row));
 }
 
 function deriveEndFromDayCount(row: DatedRow): DatedRow {
@@ -127,7 +119,7 @@ export async function resolveRanges(
   context: SpreadsheetContext,
 ): Promise<RowRange[]> {
   const { today } = context;
-  const rows = sortRows(layout.hasDateHeadings ? parsedRows : swapReversedColumns(parsedRows));
+  const rows = sortRows(parsedRows);
   const validRows = rows.filter(isValidRow);
   if (validRows.length === 0) return [];
 

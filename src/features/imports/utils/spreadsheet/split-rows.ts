@@ -12,11 +12,12 @@ const SAMPLE_ROW_COUNT = 60;
 /** Longer than any date or country. Truncating bounds the cost of matching patterns against a long note. */
 const MAX_CELL_LENGTH = 200;
 
-/** Normalizes whitespace and removes the ="…" wrapper or leading apostrophe that forces a cell to be text. */
+/** Normalizes whitespace and full-width characters, and removes the ="…" wrapper or leading apostrophe that forces a cell to be text. */
 function cleanCell(cell: string): string {
   return cell
     .trim()
     .slice(0, MAX_CELL_LENGTH)
+    .normalize('NFKC')
     .replace(/\s+/g, ' ')
     .replace(/^=?"(.*)"$/, '$1')
     .replace(/^'/, '');
