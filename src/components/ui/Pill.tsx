@@ -16,9 +16,18 @@ export function Pill({ label, tone = 'neutral', icon }: PillProps): ReactNode {
   const { text, tint } = TONES[tone];
   const backgroundColor = useTheme().colors[tint];
   return (
-    <Inline gap={4} style={{ paddingHorizontal: 10, paddingVertical: 5, borderRadius: 99, backgroundColor }}>
+    <Inline
+      gap={4}
+      style={{
+        maxWidth: '100%',
+        paddingHorizontal: 10,
+        paddingVertical: 5,
+        borderRadius: 99,
+        backgroundColor,
+      }}
+    >
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text variant="smallStrong" color={text} maxFontSizeMultiplier={1.4}>
+      <Text variant="smallStrong" color={text} maxFontSizeMultiplier={1.4} style={{ flexShrink: 1 }}>
         {label}
       </Text>
     </Inline>
