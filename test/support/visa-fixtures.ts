@@ -19,7 +19,7 @@ export const createTrip = (country, start, end) => ({
 });
 
 /** Resolves manual `stays` into a ledger with the app's own day resolution. */
-export function buildLedger(today, stays, settings = {}) {
+function buildLedger(today, stays, settings = {}) {
   const hand = handDays(
     stays.map((stay, index) => ({ sequence: index, savedAt: index, ongoing: false, ...stay })),
     [],

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Flag, Icon, Inline, Stack, Text } from '@/components/ui';
-import { formatNumber, formatWeekday } from '@/utils/format';
+import { useLedger } from '@/features/days/hooks/use-ledger';
+import { formatDay, formatNumber, formatWeekday } from '@/utils/format';
 import type { RuleStatus } from '../types/status.types';
 import { areaFlag } from '../utils/area';
+import { isWindowIncomplete } from '../utils/counted-trips';
 import { describeDeadline, describeLimit, describeUnknown, describeUse } from '../utils/describe-rule';
 import { StatusPill } from './StatusPill';
 import { UsageBar } from './UsageBar';
@@ -29,11 +31,13 @@ function Deadline({ status }: { status: RuleStatus }): ReactNode {
 /** Summarizes a rule's status and links to its detail screen. */
 export function RuleCard({ status }: { status: RuleStatus }): ReactNode {
   const navigation = useNavigation();
-  const { rule, remaining, presumedDays } = status;
+  const ledger = useLedger();
+  const { rule, today, remaining, presumedDays } = status;
   const counts = [
     `${formatNumber(remaining)} remaining`,
     presumedDays > 0 && `${formatNumber(presumedDays)} presumed`,
     describeUnknown(status),
+    isWindowIncomplete(ledger, rule) && `no record before ${formatDay(ledger.firstDay, today)}`,
   ];
   return (
     <Card testID="rule" onPress={() => navigation.navigate('VisaRule', { id: rule.id })}>

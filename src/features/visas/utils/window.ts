@@ -17,7 +17,7 @@ export function nextCountable({ countFrom, exemptions }: RuleFields, day: Day): 
 }
 
 /** The rule's year that holds `day`. */
-export function yearAround({ yearStartMonth, yearStartDate }: RuleFields, day: Day): DayRange {
+function yearAround({ yearStartMonth, yearStartDate }: RuleFields, day: Day): DayRange {
   const startIn = (year: number): Day => dayOf(year, yearStartMonth, yearStartDate);
   const { year } = partsOf(day);
   const first = startIn(year) <= day ? year : year - 1;

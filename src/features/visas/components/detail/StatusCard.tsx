@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { Card, Flag, Inline, Stack, Stats, Text } from '@/components/ui';
+import { useLedger } from '@/features/days/hooks/use-ledger';
 import { useTheme } from '@/theme/use-theme';
 import type { Day } from '@/utils/day';
 import { formatDay, formatNumber, plural } from '@/utils/format';
 import type { RuleKind } from '../../types/rule.types';
 import type { RuleStatus } from '../../types/status.types';
 import { areaFlag } from '../../utils/area';
+import { isWindowIncomplete } from '../../utils/counted-trips';
 import { unitOf, URGENCY_TONES } from '../../utils/describe-rule';
 import { explainDeadline, getUsedLabel, summarizeStatus } from '../../utils/describe-status';
 import { UsageBar } from '../UsageBar';
@@ -24,6 +26,7 @@ function formatWindowStart(day: Day, today: Day): string {
 }
 
 export function StatusCard({ status }: { status: RuleStatus }): ReactNode {
+  const ledger = useLedger();
   const { layout } = useTheme();
   const { rule, today, used, remaining, windowStart, urgency, presumedDays } = status;
   const { caption, headline, detail } = summarizeStatus(status);
@@ -31,24 +34,28 @@ export function StatusCard({ status }: { status: RuleStatus }): ReactNode {
     explainDeadline(status),
     presumedDays > 0 &&
       `Includes ${plural(presumedDays, `presumed ${unitOf(rule)}`)} with no record and no sign that you left.`,
+    isWindowIncomplete(ledger, rule) &&
+      'Any days there before your record starts aren’t included. You can add them below.',
   ].filter(Boolean);
   return (
     <Card testID="rule-status">
-      <Inline>
-        <Stack gap={2} grow>
-          <Text variant="caption" role="heading">
-            {caption}
-          </Text>
-          <Text
-            variant={layout === 'small' || headline.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
-            color={urgency === 'over' ? 'danger' : 'heading'}
-          >
-            {headline}
-          </Text>
-          <Text variant="detail">{detail}</Text>
-        </Stack>
-        <Flag code={areaFlag(rule)} size={layout === 'small' ? 40 : 52} />
-      </Inline>
+      <Stack gap={2}>
+        <Inline>
+          <Stack gap={2} grow>
+            <Text variant="caption" role="heading">
+              {caption}
+            </Text>
+            <Text
+              variant={layout === 'small' || headline.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
+              color={urgency === 'over' ? 'danger' : 'heading'}
+            >
+              {headline}
+            </Text>
+          </Stack>
+          <Flag code={areaFlag(rule)} size={layout === 'small' ? 40 : 52} />
+        </Inline>
+        <Text variant="detail">{detail}</Text>
+      </Stack>
       <UsageBar status={status} />
       <Stats
         items={[

@@ -12,7 +12,7 @@ export function StatusNotices({ status }: { status: RuleStatus }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const visas = useVisasService();
-  const { rule, urgency, overAtMidnight } = status;
+  const { rule, urgency, overAtMidnight, presumedDays } = status;
   const unknownDays = describeUnknown(status);
   const activate = useAction(() => visas.save({ ...rule, active: true }, rule.id));
   return (
@@ -31,7 +31,17 @@ export function StatusNotices({ status }: { status: RuleStatus }): ReactNode {
           />
         </Banner>
       )}
-      {urgency === 'over' && !overAtMidnight && <Banner tone="danger" {...describeOverstay(status)} />}
+      {urgency === 'over' && !overAtMidnight && (
+        <Banner tone="danger" {...describeOverstay(status)}>
+          {presumedDays > 0 && (
+            <Button
+              label="Left already? Add a stay"
+              variant="secondary"
+              onPress={() => navigation.navigate('AddStay')}
+            />
+          )}
+        </Banner>
+      )}
       {unknownDays !== null && (
         <Row
           leading={<Icon name="alert-circle" size={21} color="warning" />}
