@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { Button, EmptyState, Section, Stack } from '@/components/ui';
+import { Button, EmptyState, Inline, Section, Stack } from '@/components/ui';
 import type { BackfillState } from '../services/backfill-controller';
 import { AccessBanners, OpenSettingsButton } from './AccessBanners';
 import { BackfillFrame } from './BackfillFrame';
