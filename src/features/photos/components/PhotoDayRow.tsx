@@ -13,6 +13,12 @@ interface Props {
   onChange: (isSelected: boolean) => void;
 }
 
+function formatCountries(countries: PhotoDay['countries']): string {
+  const names = formatList(countries.filter((country) => country !== null).map(countryName));
+  if (names === '') return 'At sea or in the air';
+  return countries.includes(null) ? `${names}, and at sea or in the air` : names;
+}
+
 function describeWarning({ warning, record }: PhotoDay): string {
   if (warning === 'outlier') return 'Far from where you were before and after';
   if (!record || record.countries.length === 0) return 'Your history has you in transit';
@@ -26,7 +32,7 @@ function CountryIcon({
   country: CountryCode | null | undefined;
   size: number;
 }): ReactNode {
-  return country ? <Flag code={country} size={size} /> : <IconTile name="boat-outline" size={size} />;
+  return country ? <Flag code={country} size={size} /> : <IconTile name="navigate-outline" size={size} />;
 }
 
 /** The flag of a day's only country, or the overlapping flags of its first and last. */
@@ -57,9 +63,7 @@ export function PhotoDayRow({ photoDay, today, isSelected, onChange }: Props): R
       kind="checkbox"
       testID="photo-day"
       leading={<CountryIcons countries={countries} />}
-      title={formatList(
-        countries.map((country) => (country ? countryName(country) : 'International waters')),
-      )}
+      title={formatCountries(countries)}
       detail={warning ? `${summary}\n${describeWarning(photoDay)}` : summary}
       checked={isSelected}
       onChange={onChange}

@@ -1,4 +1,5 @@
 import type { Core } from '@/features/days/types/core.types';
+import type { DayRecord } from '@/features/days/types/day.types';
 import { recordOn } from '@/features/days/utils/ledger';
 import { previewBatch, type OnProgress } from '@/features/imports/services/batch.service';
 import type { BatchDraft, BatchPreview } from '@/features/imports/types/batch.types';
@@ -33,14 +34,23 @@ export async function previewSelection(
   return { ...preview, range: { start: first.day, end: last.day } };
 }
 
+/** Replaces with null each country that `record` lacks because its photos were taken in flight. */
+function omitOverflights(photoDay: PhotoDay, record: DayRecord): PhotoDay {
+  const countries = photoDay.countries.map((country) =>
+    country && record.countries.includes(country) ? country : null,
+  );
+  return { ...photoDay, countries: [...new Set(countries)] };
+}
+
 /** Omits the days for which the intake would store nothing: their points are stored or were deleted by the user. */
 function omitUnchangedDays(result: ScanResult, { before, after }: BatchPreview): ScanResult {
   const days: PhotoDay[] = [];
   const skipCounts = { ...result.skipCounts };
   for (const photoDay of result.days) {
     const countBefore = recordOn(before, photoDay.day)?.pointCount ?? 0;
-    const countAfter = recordOn(after, photoDay.day)?.pointCount ?? 0;
-    if (countAfter > countBefore) days.push(photoDay);
+    const recordAfter = recordOn(after, photoDay.day);
+    if (recordAfter && recordAfter.pointCount > countBefore)
+      days.push(omitOverflights(photoDay, recordAfter));
     else skipCounts.alreadyRecorded = (skipCounts.alreadyRecorded ?? 0) + photoDay.photoCount;
   }
   return { ...result, days, skipCounts };

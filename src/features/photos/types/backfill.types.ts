@@ -32,7 +32,7 @@ export interface PhotoDay {
   day: Day;
   points: Point[];
   photoCount: number;
-  /** Distinct and in chronological order. Null is international waters. */
+  /** Distinct and in chronological order. Null is a position at sea or in flight. */
   countries: (CountryCode | null)[];
   /** The record at the time of the scan. Undefined before the first recorded day. */
   record: DayRecord | undefined;
