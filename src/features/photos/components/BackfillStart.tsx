@@ -1,13 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
-import { Button, ChoiceRow, DateField, GapTile, Inline, RowGroup, Section, Stack } from '@/components/ui';
+import { useRef, useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { Button, ChoiceRow, GapTile, RowGroup, Section, Stack } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
 import { gapsOf } from '@/features/days/utils/ledger';
 import { BatchList } from '@/features/imports/components/BatchList';
 import { PageIntro } from '@/features/settings/components/PageIntro';
-import { makeStyles } from '@/theme/use-theme';
 import { rangeLength, type Day, type DayRange } from '@/utils/day';
 import { formatDay, formatRange, plural } from '@/utils/format';
 import { usePhotoAccess } from '../hooks/use-photo-access';
@@ -16,17 +15,15 @@ import { LimitedAccessBanner } from './AccessBanners';
 import { BackfillFrame } from './BackfillFrame';
 import { BackfillIllustration } from './BackfillIllustration';
 import { PickPhotosButton, type PickerProps } from './PickPhotosButton';
+import { RangeFields } from './RangeFields';
 
 interface Props extends PickerProps {
   initialScope: ScanScope;
   onScan: (scope: ScanScope) => void;
 }
 
-const DATE_FIELD_WIDTH = 168;
-const DATE_FIELDS = [
-  { name: 'start', label: 'First day' },
-  { name: 'end', label: 'Last day' },
-] as const;
+/** Keeps the "Choose dates" row visible above the date fields. */
+const SCROLL_MARGIN = 40;
 
 function describeGaps(gaps: readonly DayRange[], today: Day): string {
   const dayCount = gaps.reduce((sum, gap) => sum + rangeLength(gap), 0);
@@ -37,8 +34,6 @@ function describeGaps(gaps: readonly DayRange[], today: Day): string {
 }
 
 export function BackfillStart({ initialScope, onScan, ...pickerProps }: Props): ReactNode {
-  const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const ledger = useLedger();
   const access = usePhotoAccess();
   const { today } = ledger;
@@ -51,13 +46,27 @@ export function BackfillStart({ initialScope, onScan, ...pickerProps }: Props): 
     mode: 'onTouched',
   });
 
+  const scrollRef = useRef<ScrollView>(null);
+  const sectionTop = useRef(0);
+  const dateFieldsTop = useRef(0);
+
+  function scrollToDateFields(): void {
+    scrollRef.current?.scrollTo({ y: sectionTop.current + dateFieldsTop.current - SCROLL_MARGIN });
+  }
+
+  function handleDateFieldsLayout({ nativeEvent }: LayoutChangeEvent): void {
+    dateFieldsTop.current = nativeEvent.layout.y;
+    if (initialScope.kind !== 'custom') scrollToDateFields();
+  }
+
   function submitScope(): void {
-    if (kind === 'custom') void handleSubmit((range) => onScan({ ...range, kind }))();
+    if (kind === 'custom') void handleSubmit((range) => onScan({ ...range, kind }), scrollToDateFields)();
     else onScan({ ...initialScope, kind });
   }
 
   return (
     <BackfillFrame
+      scrollRef={scrollRef}
       footer={
         <>
           <Button label="Scan my photos" icon="search-outline" onPress={submitScope} />
@@ -71,66 +80,43 @@ export function BackfillStart({ initialScope, onScan, ...pickerProps }: Props): 
         message="Daymark reads only where and when each one was taken. Photos never leave this phone."
       />
       {access === 'limited' && <LimitedAccessBanner />}
-      <Section caption="Days to look for">
-        <Stack role="radiogroup" aria-label="Days to look for">
-          <RowGroup>
-            {gaps.length > 0 && (
+      <View onLayout={({ nativeEvent }) => (sectionTop.current = nativeEvent.layout.y)}>
+        <Section caption="Days to look for">
+          <Stack role="radiogroup" aria-label="Days to look for">
+            <RowGroup>
+              {gaps.length > 0 && (
+                <ChoiceRow
+                  kind="radio"
+                  leading={<GapTile />}
+                  title="All gap days"
+                  detail={describeGaps(gaps, today)}
+                  checked={kind === 'gaps'}
+                  onChange={() => setSelectedKind('gaps')}
+                />
+              )}
               <ChoiceRow
                 kind="radio"
-                leading={<GapTile />}
-                title="All gap days"
-                detail={describeGaps(gaps, today)}
-                checked={kind === 'gaps'}
-                onChange={() => setSelectedKind('gaps')}
+                icon="time-outline"
+                title="This year and last"
+                detail={`Since ${formatDay(getRecentRange(today).start)}`}
+                checked={kind === 'recent'}
+                onChange={() => setSelectedKind('recent')}
               />
-            )}
-            <ChoiceRow
-              kind="radio"
-              icon="time-outline"
-              title="This year and last"
-              detail={`Since ${formatDay(getRecentRange(today).start)}`}
-              checked={kind === 'recent'}
-              onChange={() => setSelectedKind('recent')}
-            />
-            <ChoiceRow
-              kind="radio"
-              icon="calendar-outline"
-              title="Choose dates"
-              checked={kind === 'custom'}
-              onChange={() => setSelectedKind('custom')}
-            />
-            {kind === 'custom' && (
-              <Inline wrap align="flex-start" style={styles.dateFields}>
-                {DATE_FIELDS.map(({ name, label }) => (
-                  <Stack key={name} style={[styles.dateField, { flexBasis: DATE_FIELD_WIDTH * fontScale }]}>
-                    <Controller
-                      control={control}
-                      name={name}
-                      rules={{ deps: ['end'] }}
-                      render={({ field, fieldState }) => (
-                        <DateField
-                          label={label}
-                          max={today}
-                          value={field.value}
-                          error={fieldState.error?.message}
-                          onChange={field.onChange}
-                          onBlur={field.onBlur}
-                        />
-                      )}
-                    />
-                  </Stack>
-                ))}
-              </Inline>
-            )}
-          </RowGroup>
-        </Stack>
-      </Section>
+              <ChoiceRow
+                kind="radio"
+                icon="calendar-outline"
+                title="Choose dates"
+                checked={kind === 'custom'}
+                onChange={() => setSelectedKind('custom')}
+              />
+              {kind === 'custom' && (
+                <RangeFields control={control} today={today} onLayout={handleDateFieldsLayout} />
+              )}
+            </RowGroup>
+          </Stack>
+        </Section>
+      </View>
       <BatchList kind="photos" caption="Added from photos" />
     </BackfillFrame>
   );
 }
-
-const useStyles = makeStyles(({ sizes }) => ({
-  dateFields: { padding: sizes.cardPadding },
-  dateField: { flexGrow: 1, flexShrink: 1 },
-}));
