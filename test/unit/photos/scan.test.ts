@@ -1,5 +1,7 @@
+import { recordOn } from '@/features/days/utils/ledger';
 import { groupPhotoDays } from '@/features/photos/utils/day-groups';
 import { getInitialScope, getScopeRanges } from '@/features/photos/utils/scan-scope';
+import { fromIso } from '@/utils/day';
 import { openApp } from '../../support/app';
 import {
   createFix,
@@ -50,6 +52,29 @@ describe('scope', () => {
   test('route parameters replace the default', async () => {
     const ranges = getDefaultRanges(await openApp(TWO_GAPS), { start: '2025-03-15', end: '2025-03-15' });
     expect(ranges).toEqual([createRange('2025-03-15')]);
+  });
+
+  test('a range that covers part of a short gap is extended to the whole gap', async () => {
+    const ranges = getDefaultRanges(await openApp(PARIS_TO_LONDON), {
+      start: '2025-03-11',
+      end: '2025-03-11',
+    });
+    expect(ranges).toEqual([createRange('2025-03-10', '2025-03-12')]);
+  });
+
+  test('a range is not extended over more days than can be assumed', async () => {
+    const app = await openApp({
+      today: '2025-06-30',
+      stays: [{ country: 'FR', start: '2025-01-01', end: '2025-01-01' }],
+    });
+    const ranges = getDefaultRanges(app, { start: '2025-03-11', end: '2025-03-11' });
+    expect(ranges).toEqual([createRange('2025-03-11')]);
+  });
+
+  test('a photo at home just before the range keeps the arrival day from counting', async () => {
+    const items = [createPhoto('New York', '2025-03-09T18:00-04:00'), PARIS_PHOTO];
+    const { preview } = await scanPhotos(items, {}, [createRange('2025-03-10')]);
+    expect(recordOn(preview.after, fromIso('2025-03-10')).isFullForeignDay).toBe(false);
   });
 
   test('photos just outside the range are neither offered nor counted as skipped', async () => {

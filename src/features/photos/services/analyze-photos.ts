@@ -7,7 +7,7 @@ import { dayAt, type Day, type DayRange } from '@/utils/day';
 import type { PhotoAnalysis, PhotoCluster, PhotoDay, SkipCounts, SkipReason } from '../types/backfill.types';
 import { locatePhoto } from '../utils/locate-photo';
 import { findOutlierDays } from '../utils/outliers';
-import { addsEvidence, clusterPoints, groupByDay } from '../utils/photo-days';
+import { addsEvidence, clusterPoints, groupByDay, revealsTravelDay } from '../utils/photo-days';
 import { findPlausibleRoute } from '../utils/plausible-route';
 import { compareWithHistory } from './compare-with-history';
 
@@ -15,7 +15,8 @@ const STEPS = ['locate', 'cluster', 'compare', 'route'] as const;
 
 /**
  * Finds the days that `photos` can add to the history, and counts the unusable photos by reason. Photos outside
- * `ranges` (null: no restriction) serve only as context. Throwing from `onProgress` stops the analysis.
+ * `ranges` (null: no restriction) serve as context, and are offered only if they reveal a travel day inside.
+ * Throwing from `onProgress` stops the analysis.
  */
 export async function analyzePhotos(
   { db, geo, clock, journal }: Core,
@@ -67,10 +68,15 @@ export async function analyzePhotos(
   await yieldControl(1);
 
   const days: PhotoDay[] = [];
-  for (const photoDay of groupByDay(plausibleClusters, ledger, outlierDays)) {
+  const photoDays = groupByDay(plausibleClusters, ledger, outlierDays);
+  for (const [index, photoDay] of photoDays.entries()) {
+    const affectsScope = [photoDays[index - 1], photoDays[index + 1]].some(
+      (neighbour) =>
+        neighbour && revealsTravelDay(photoDay, neighbour, ledger.home) && isInScope(neighbour.day),
+    );
     if (photoDay.day > ledger.today) countSkipped(photoDay, 'future');
     else if (!addsEvidence(photoDay)) countSkipped(photoDay, 'alreadyRecorded');
-    else if (isInScope(photoDay.day)) days.push(photoDay);
+    else if (isInScope(photoDay.day) || affectsScope) days.push(photoDay);
   }
   return { days, skipCounts };
 }

@@ -1,8 +1,8 @@
 import type { Ledger } from '@/features/days/types/day.types';
-import { gapsOf } from '@/features/days/utils/ledger';
 import { rangeLength, type DayRange } from '@/utils/day';
 import { formatMonth, formatNumber, formatRange, plural } from '@/utils/format';
 import type { PhotoDay } from '../types/backfill.types';
+import { findGap } from './scan-scope';
 
 /** A `month` group holds days before the first recorded day, which belong to no gap. */
 type GroupIdentity = { title: string } & (
@@ -14,7 +14,7 @@ export type DayGroup = GroupIdentity & { photoDays: PhotoDay[] };
 function identifyGroup({ day, record, warning }: PhotoDay, ledger: Ledger): GroupIdentity {
   if (warning) return { kind: 'warning', title: 'Were you really there?' };
   if (record?.source === 'assumed') return { kind: 'assumed', title: 'Assumed days' };
-  const gap = record && gapsOf(ledger).find(({ start, end }) => day >= start && day <= end);
+  const gap = record && findGap(ledger, day);
   if (gap) return { kind: 'gap', title: formatRange(gap, ledger.today), gap };
   return { kind: 'month', title: formatMonth(day) };
 }

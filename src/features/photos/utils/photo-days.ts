@@ -59,12 +59,21 @@ export function addsEvidence({ record, warning }: PhotoDay): boolean {
   return warning === 'conflict' && record.overrideCountry === null;
 }
 
+function isEntirelyForeign({ countries }: PhotoDay, home: CountryCode): boolean {
+  return countries.every((country) => isForeign(country, home));
+}
+
+/** Whether `photoDay` shows that the adjacent `neighbour` may be a day of arrival or departure, and so not full. */
+export function revealsTravelDay(photoDay: PhotoDay, neighbour: PhotoDay, home: CountryCode): boolean {
+  return !isEntirelyForeign(photoDay, home) && isEntirelyForeign(neighbour, home);
+}
+
 /**
  * An outlier that is not foreign starts selected. If it were a real visit home, omitting it would let the day
  * be assumed abroad and count toward 330.
  */
 export function getDefaultSelection(photoDays: readonly PhotoDay[], home: CountryCode): Set<Day> {
-  const isSelected = ({ warning, countries }: PhotoDay): boolean =>
-    warning === null || (warning === 'outlier' && countries.some((country) => !isForeign(country, home)));
+  const isSelected = (photoDay: PhotoDay): boolean =>
+    photoDay.warning === null || (photoDay.warning === 'outlier' && !isEntirelyForeign(photoDay, home));
   return new Set(photoDays.filter(isSelected).map(({ day }) => day));
 }
