@@ -14,13 +14,11 @@ interface Props {
 }
 
 function formatCountries(countries: PhotoDay['countries']): string {
-  const names = formatList(countries.filter((country) => country !== null).map(countryName));
-  if (names === '') return 'At sea or in the air';
-  return countries.includes(null) ? `${names}, and at sea or in the air` : names;
+  return countries.map((country) => (country ? countryName(country) : 'At sea or in flight')).join(' · ');
 }
 
 function describeWarning({ warning, record }: PhotoDay): string {
-  if (warning === 'outlier') return 'Far from where you were before and after';
+  if (warning === 'outlier') return 'Far from the days around it';
   if (!record || record.countries.length === 0) return 'Your history has you in transit';
   return `Your history has you in ${formatList(record.countries.map(countryInSentence))}`;
 }

@@ -15,7 +15,7 @@ const STEPS = ['locate', 'cluster', 'compare', 'route'] as const;
 
 /**
  * Finds the days that `photos` can add to the history, and counts the unusable photos by reason. Photos outside
- * `ranges` (null: no restriction) serve as context, and are offered only if they reveal a travel day inside.
+ * `ranges` (null: no restriction) serve as context, and are offered only if they reveal a travel day in `ranges`.
  * Throwing from `onProgress` stops the analysis.
  */
 export async function analyzePhotos(

@@ -39,7 +39,7 @@ export function describeGroup(group: DayGroup): string {
   const dayCount = group.photoDays.length;
   switch (group.kind) {
     case 'warning':
-      return 'These may be photos that someone sent you';
+      return 'These may be someone else’s photos';
     case 'assumed':
       return `Photos confirm ${plural(dayCount, 'day')}`;
     case 'gap':
