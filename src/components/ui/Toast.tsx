@@ -12,12 +12,18 @@ interface Toast {
 }
 
 const useToasts = create<{ toast: Toast | null; hosts: string[] }>(() => ({ toast: null, hosts: [] }));
+const DURATION_MS = 5000;
+const UNDO_DURATION_MS = 9000;
 let lastId = 0;
+let dismissTimer: ReturnType<typeof setTimeout> | undefined;
 
-/** Says what happened, at the foot of the screen or sheet in front, with a way to take it back. */
+/** Shows `message` at the bottom of the active screen or sheet, with an Undo button when `undo` is given. */
 export function showToast(message: string, undo?: Toast['undo']): void {
   lastId += 1;
   useToasts.setState({ toast: { id: lastId, message, undo } });
+  // Snackbar's own timer would restart whenever navigation moves the toast to another host.
+  clearTimeout(dismissTimer);
+  dismissTimer = setTimeout(dismissToast, undo ? UNDO_DURATION_MS : DURATION_MS);
 }
 
 export function dismissToast(): void {
@@ -47,7 +53,7 @@ export function ToastHost(): ReactNode {
       <Snackbar
         key={toast.id}
         visible
-        duration={undo ? 9000 : 5000}
+        duration={Infinity}
         onDismiss={dismissToast}
         wrapperStyle={styles.wrapper}
         style={styles.bar}
