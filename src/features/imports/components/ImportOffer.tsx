@@ -26,6 +26,11 @@ export function ImportOffer(): ReactNode {
         <Button grow label="Import history" variant="tinted" onPress={() => navigation.navigate('Import')} />
         <Button grow label="Skip import" variant="secondary" onPress={() => dismissAction.run()} />
       </Inline>
+      <Button
+        label="New phone? Restore a backup"
+        variant="link"
+        onPress={() => navigation.navigate('Restore')}
+      />
     </Card>
   );
 }

@@ -18,6 +18,8 @@ import { describePresence, type PresenceStage } from '../utils/describe-presence
 import { REQUIRED_DAYS } from '../utils/period';
 import { presenceOf } from '../utils/presence';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const STAGES: Record<PresenceStage, PillProps> = {
   'not-started': { label: 'Not started', tone: 'accent' },
   'in-progress': { label: 'In progress', tone: 'accent' },
@@ -54,10 +56,12 @@ export function PresenceCard({ onPress }: { onPress: () => void }): ReactNode {
         </ProgressRing>
         <Stack gap={8} grow>
           <Stack gap={2}>
-            <Text variant="headline">{headline}</Text>
+            <Text variant={layout === 'small' ? 'subtitle' : 'headline'}>{headline}</Text>
             <Text>
               {outlook}
-              {date && <Text variant="bodyStrong" color="accent">{` ${date}.`}</Text>}
+              {date && (
+                <Text variant="bodyStrong" color="accent">{` ${date.replaceAll(' ', NO_BREAK_SPACE)}.`}</Text>
+              )}
             </Text>
           </Stack>
           {best && (
