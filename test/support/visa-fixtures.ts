@@ -21,7 +21,13 @@ export const createTrip = (country, start, end) => ({
 /** Resolves manual `stays` into a ledger with the app's own day resolution. */
 function buildLedger(today, stays, settings = {}) {
   const hand = handDays(
-    stays.map((stay, index) => ({ sequence: index, savedAt: index, ongoing: false, ...stay })),
+    stays.map((stay, index) => ({
+      sequence: index,
+      savedAt: index,
+      ongoing: false,
+      transitDays: [],
+      ...stay,
+    })),
     [],
   );
   const { home = 'US', taxHomeStart = null } = settings;

@@ -36,7 +36,9 @@ async function addBatches(core) {
   const tokyoPoints = [1, 2, 3].map((date) =>
     createPoint('import', `2025-05-0${date}T12:00:00+09:00`, TOKYO),
   );
-  const stays = [{ country: 'TH', ...createRange('2025-07-01', '2025-07-10') }];
+  const stays = [
+    { country: 'TH', ...createRange('2025-07-01', '2025-07-10'), transitDays: [fromIso('2025-07-10')] },
+  ];
   const photoPoints = [createPoint('photo', '2025-09-01T12:00:00-06:00', MEXICO_CITY)];
   await saveBatch(core, { kind: 'file', title: 'Timeline.json', points: tokyoPoints.slice(0, 2) });
   await saveBatch(core, { kind: 'file', title: '東京.gpx', points: tokyoPoints });

@@ -53,6 +53,11 @@ describe.each([
     ]);
   });
 
+  test('keeps the in-transit marks of its edits and stays', () => {
+    const transitRecords = app.core.journal.store.getState().days.filter((record) => record.inTransit);
+    expect(transitRecords.map(({ day }) => toIso(day))).toEqual(['2025-01-10', '2025-07-10']);
+  });
+
   test('keeps the recorded fields of a point', async () => {
     const [firstPoint] = await app.core.db.read((sql) => pointsTable.select(sql, 'ORDER BY timestamp'));
     expect(firstPoint).toMatchObject({

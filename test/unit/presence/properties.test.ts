@@ -31,7 +31,15 @@ function createHistory({ startOffset, legs, trailingGapDays, taxHomeOffset }) {
   const stays = [];
   let start = firstDay;
   for (const { country, length } of legs) {
-    if (country) stays.push({ country, start, end: start + length - 1, sequence: start, batchId: null });
+    if (country)
+      stays.push({
+        country,
+        start,
+        end: start + length - 1,
+        transitDays: [],
+        sequence: start,
+        batchId: null,
+      });
     start += length;
   }
   const today = start - 1 + trailingGapDays;

@@ -81,6 +81,18 @@ describe('a recorded home day inside a foreign stay', () => {
     expect(listTransitDates(app)).toEqual(['2025-03-04', '2025-03-06']);
   });
 
+  test('leaves no marks after the stay is removed', async () => {
+    const app = await openAppWithEntries([FRANCE_ENTRY], { fixes: [NEW_YORK_FIX] });
+    await removeStay(app.core, await findStay(app, 'FR'));
+    expect(listTransitDates(app)).toEqual([]);
+  });
+
+  test('keeps both marks when the stay is edited', async () => {
+    const app = await openAppWithEntries([FRANCE_ENTRY], { fixes: [NEW_YORK_FIX] });
+    await saveStay(app.core, createEntry('FR', '2025-03-01', '2025-03-15'), await findStay(app, 'FR'));
+    expect(listTransitDates(app)).toEqual(['2025-03-04', '2025-03-06']);
+  });
+
   test('leaves no marks after undo', async () => {
     const app = await openAppWithEntries([], { fixes: [NEW_YORK_FIX] });
     const undo = await saveStay(app.core, FRANCE_ENTRY);

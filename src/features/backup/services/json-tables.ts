@@ -40,7 +40,12 @@ export const JSON_TABLES: Record<JsonTableKey, JsonTable<unknown>> = {
     fileName: 'stays.json',
     rowSchema: stayRowSchema,
     primaryKey: 'id',
-    fieldCodecs: { ...dayRangeCodecs, sequence: identityCodec, savedAt: timestampCodec },
+    fieldCodecs: {
+      ...dayRangeCodecs,
+      sequence: identityCodec,
+      transitDays: createArrayCodec(dayCodec),
+      savedAt: timestampCodec,
+    },
   }),
   dayEdits: defineJsonTable(dayEditsTable, {
     fileName: 'day-edits.json',

@@ -8,8 +8,8 @@ export interface Stay extends DayRange {
   /** Its place in the order of entry, which decides overlaps. */
   sequence: number;
   country: CountryCode;
-  startInTransit: boolean;
-  endInTransit: boolean;
+  /** The days between `start` and `end` that this stay marks in transit. */
+  transitDays: Day[];
   /** It ended on the day it was saved, and the user had not left. */
   ongoing: boolean;
   /** The user chose to replace what was known about the days strictly inside it. */

@@ -23,12 +23,12 @@ function fromStays(day: Day, stays: readonly Stay[], nextDay: readonly Stay[] = 
   const hand = { ...UNTOUCHED, countries, besidePoints, continues: continuing !== undefined };
   let lastWord: Stay | undefined;
   for (const stay of stays) {
-    const { country, start, end, startInTransit, endInTransit, replaces, savedAt, sequence } = stay;
+    const { country, start, end, transitDays, replaces, savedAt, sequence } = stay;
     const isEndDay = day === start || day === end;
     if (country !== endedIn && !countries.includes(country)) countries.push(country);
     if (isEndDay || replaces) besidePoints.push(country);
     if (!isEndDay && replaces) hand.asideUntil = savedAt;
-    if ((day === start && startInTransit) || (day === end && endInTransit)) hand.inTransit = true;
+    if (transitDays.includes(day)) hand.inTransit = true;
     if (day === end && country === endedIn && sequence > (lastWord?.sequence ?? -Infinity)) lastWord = stay;
   }
   if (lastWord?.ongoing && !continuing) hand.ongoingAt = lastWord.savedAt;

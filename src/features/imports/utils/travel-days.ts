@@ -26,7 +26,6 @@ export function markTravelDays(stays: readonly StayDraft[], travelDays: readonly
   const days = new Set(travelDays);
   return stays.map((stay) => ({
     ...stay,
-    startInTransit: days.has(stay.start),
-    endInTransit: stay.end > stay.start && days.has(stay.end),
+    transitDays: [...new Set([stay.start, stay.end])].filter((day) => days.has(day)),
   }));
 }

@@ -28,8 +28,7 @@ export interface StayChoices extends Pick<Stay, 'ongoing' | 'replaces'> {
 
 export type StayEntry = StayFields & StayChoices;
 
-type Mark = 'startInTransit' | 'endInTransit';
-type MarkedEntry = StayEntry & Pick<Stay, Mark>;
+type MarkedEntry = StayEntry & Pick<Stay, 'transitDays'>;
 
 /** What saving an entry would do. */
 export interface StayPlan {
@@ -58,16 +57,17 @@ async function rewriteStay(sql: Sql, core: Core, saved: Stay, draft: MarkedEntry
 }
 
 /**
- * Sees to it that a day is in transit. The mark belongs to a stay that begins or ends there, so that it
- * leaves with that stay. It goes on the day itself where there is none, or where the day's edit says otherwise.
+ * Marks `day` in transit. The mark is stored on a stay that covers `day`, so that it is removed with that stay.
+ * It is stored in the day's edit when no stay covers it, or when that edit already sets `inTransit`.
  */
 async function markInTransit(sql: Sql, day: Day): Promise<Reversal[]> {
   const edit = await readDayEdit(sql, day);
-  const onDay = layStays(await readStays(sql)).get(day) ?? [];
-  const markOf = (stay: Stay): Mark => (stay.start === day ? 'startInTransit' : 'endInTransit');
-  const ending = onDay.filter(({ start, end }) => start === day || end === day);
-  const stay = ending.find((other) => other[markOf(other)]) ?? ending[0];
-  if (stay && edit.inTransit === null) return [await updateStay(sql, stay, { [markOf(stay)]: true })];
+  const coveringStays = layStays(await readStays(sql)).get(day) ?? [];
+  const [stay] = coveringStays;
+  if (stay && edit.inTransit === null) {
+    if (coveringStays.some(({ transitDays }) => transitDays.includes(day))) return [];
+    return [await updateStay(sql, stay, { transitDays: [...stay.transitDays, day] })];
+  }
   await dayEditsTable.insert(sql, [{ ...edit, inTransit: true }], 'REPLACE');
   return [
     (later) =>
@@ -81,8 +81,7 @@ function writing(core: Core, entry: StayEntry, boxes: readonly TransitBox[], sav
   const marked = boxes.filter((box) => box.ticked && !box.locked).map((box) => box.day);
   const draft: MarkedEntry = {
     ...entry,
-    startInTransit: marked.includes(entry.start),
-    endInTransit: entry.end > entry.start && marked.includes(entry.end),
+    transitDays: marked.filter((day) => day >= entry.start && day <= entry.end),
   };
   return async (sql) => {
     const reversals = saved

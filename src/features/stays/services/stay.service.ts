@@ -8,8 +8,7 @@ import { UserError } from '@/utils/errors';
 import type { Extension } from '../utils/extension';
 import { staySchema, type StayFields } from '../utils/stay-schema';
 
-export type StayDraft = StayFields &
-  Partial<Pick<Stay, 'startInTransit' | 'endInTransit' | 'ongoing' | 'replaces' | 'batchId'>>;
+export type StayDraft = StayFields & Partial<Pick<Stay, 'transitDays' | 'ongoing' | 'replaces' | 'batchId'>>;
 
 /** Takes back one write. */
 export type Reversal = Work<unknown>;
@@ -30,8 +29,7 @@ export async function appendStays(sql: Sql, core: Core, drafts: readonly StayDra
     country: draft.country,
     start: draft.start,
     end: draft.end,
-    startInTransit: draft.startInTransit ?? false,
-    endInTransit: draft.endInTransit ?? false,
+    transitDays: draft.transitDays ?? [],
     ongoing: draft.end === today && (draft.ongoing ?? true),
     replaces: draft.replaces ?? false,
     batchId: draft.batchId ?? null,

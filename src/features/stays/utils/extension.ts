@@ -20,7 +20,7 @@ const MAX_DAYS = { ongoing: 90, other: 14 };
 
 /** Moving a stay's end turns its last day into an inner one, which must leave every earlier day as it is. */
 function canGrow(stay: Stay, lastDay: DayRecord): boolean {
-  if (stay.replaces || stay.endInTransit || stay.batchId !== null) return false;
+  if (stay.replaces || stay.transitDays.includes(stay.end) || stay.batchId !== null) return false;
   return (
     stay.start === stay.end ||
     (lastDay.countries.length === 1 && lastDay.pointCount === 0 && !lastDay.inTransit)

@@ -1,4 +1,4 @@
-import { boolean, number, object, string, type NumberSchema, type ObjectSchema } from 'yup';
+import { array, boolean, number, object, string, type NumberSchema, type ObjectSchema } from 'yup';
 import type { Stay } from '@/features/days/types/edit.types';
 import type { CountryCode } from '@/utils/countries';
 import type { Day, DayRange } from '@/utils/day';
@@ -30,8 +30,7 @@ export function staySchema(today: Day): ObjectSchema<StayFields> {
 export const stayRowSchema: ObjectSchema<Stay> = fieldsSchema(daySchema).shape({
   id: string().required(),
   sequence: number().integer().required(),
-  startInTransit: boolean().required(),
-  endInTransit: boolean().required(),
+  transitDays: array(daySchema.required()).required(),
   ongoing: boolean().required(),
   replaces: boolean().required(),
   batchId: string().nullable().defined(),
