@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Banner, Button, ConfirmSheet, Row, RowGroup, Section, showToast, useAction } from '@/components/ui';
+import { Banner, Button, ConfirmSheet, Row, RowGroup, Section } from '@/components/ui';
 import { useCore, useLedger } from '@/features/days/hooks/use-ledger';
 import { dayAt } from '@/utils/day';
 import { formatDay, formatList, formatRange, plural } from '@/utils/format';
 import { useBatches } from '../hooks/use-batches';
-import { undoBatch } from '../services/batch.service';
+import { useUndoBatch } from '../hooks/use-undo-batch';
 import type { Batch, BatchKind } from '../types/batch.types';
 
 function contentsOf({ kind, pointCount, stayKeys }: Batch): string {
@@ -20,11 +20,7 @@ export function BatchList({ kind, caption }: { kind: BatchKind; caption: string 
   const { today } = useLedger();
   const { value = [], error, reload } = useBatches();
   const [chosen, setChosen] = useState<Batch | null>(null);
-  const undo = useAction(async ({ id }: Batch) => {
-    await undoBatch(core, id);
-    setChosen(null);
-    showToast('Import undone');
-  }, 'That couldn’t be undone. Nothing was changed, so try again.');
+  const undo = useUndoBatch('Import undone', () => setChosen(null));
 
   if (error) {
     return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button, ProgressRing, Stack, Text } from '@/components/ui';
-import { PageIntro } from '@/features/settings/components/PageIntro';
+import { Button } from '@/components/ui';
 import type { ImportStage } from '../types/import.types';
+import { BatchProgress } from './BatchProgress';
 import { ImportFrame } from './ImportFrame';
 
 interface Props {
@@ -22,33 +22,16 @@ const STAGES: Record<ImportStage, { label: string; startPercent: number; endPerc
 export function ImportProgress({ fileName, stage, fraction, onCancel }: Props): ReactNode {
   const { label, startPercent, endPercent } = STAGES[stage];
   const percent = Math.round(startPercent + fraction * (endPercent - startPercent));
-  const ring = (
-    <Stack
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={{ marginBottom: 12 }}
-    >
-      <ProgressRing size={148} value={percent} max={100}>
-        <Text variant="hero">{`${percent}%`}</Text>
-      </ProgressRing>
-    </Stack>
-  );
   return (
     <ImportFrame
       fileName={fileName}
       footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
-      <Stack style={{ flexGrow: 1, justifyContent: 'center' }}>
-        <PageIntro
-          art={ring}
-          title={label}
-          message="Keep Daymark open. Years of history can take a few minutes."
-        />
-      </Stack>
+      <BatchProgress
+        title={label}
+        message="Keep Daymark open. Years of history can take a few minutes."
+        percent={percent}
+      />
     </ImportFrame>
   );
 }

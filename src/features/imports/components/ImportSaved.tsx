@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button, IconTile, Inline, showToast, useAction } from '@/components/ui';
+import { Button, IconTile, Inline } from '@/components/ui';
 import { ReviewCard } from '@/features/days/components/ReviewCard';
-import { useCore } from '@/features/days/hooks/use-ledger';
 import { PresenceCard } from '@/features/presence/components/PresenceCard';
 import { PageIntro } from '@/features/settings/components/PageIntro';
 import { formatRange, plural } from '@/utils/format';
-import { undoBatch } from '../services/batch.service';
+import { useUndoBatch } from '../hooks/use-undo-batch';
 import type { Batch, BatchPreview } from '../types/batch.types';
 import { effectOf } from '../utils/batch-effect';
 import { ImportFrame } from './ImportFrame';
@@ -19,12 +18,7 @@ interface Props {
 
 export function ImportSaved({ batch, preview, onReset }: Props): ReactNode {
   const navigation = useNavigation();
-  const core = useCore();
-  const undoAction = useAction(async () => {
-    await undoBatch(core, batch.id);
-    onReset();
-    showToast('Import undone');
-  }, 'That couldn’t be undone. Nothing was changed, so try again.');
+  const undoAction = useUndoBatch('Import undone', onReset);
   const openTab = (screen: 'Timeline' | 'Calendar'): void =>
     navigation.navigate('Tabs', { screen }, { pop: true });
   const addedDayCount = effectOf(preview).filled.length;
@@ -40,7 +34,7 @@ export function ImportSaved({ batch, preview, onReset }: Props): ReactNode {
               label="Undo import"
               variant="secondary"
               busy={undoAction.busy}
-              onPress={() => undoAction.run()}
+              onPress={() => undoAction.run(batch)}
             />
           </Inline>
         </>
