@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button, ProgressRing, Stack, Text } from '@/components/ui';
-import { PageIntro } from '@/features/settings/components/PageIntro';
+import { Button } from '@/components/ui';
+import { BatchProgress } from '@/features/imports/components/BatchProgress';
 import { formatNumber, plural } from '@/utils/format';
 import type { ScanProgress } from '../types/backfill.types';
 import { BackfillFrame } from './BackfillFrame';
@@ -30,27 +30,9 @@ function describeProgress(progress: ScanProgress): { title: string; message: str
 }
 
 export function BackfillProgress({ progress, onCancel }: Props): ReactNode {
-  const { title, message, percent } = describeProgress(progress);
-  const ring = (
-    <Stack
-      accessible
-      role="progressbar"
-      aria-label={title}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={{ marginBottom: 12 }}
-    >
-      <ProgressRing size={148} value={percent} max={100}>
-        <Text variant="hero">{`${percent}%`}</Text>
-      </ProgressRing>
-    </Stack>
-  );
   return (
     <BackfillFrame footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}>
-      <Stack style={{ flexGrow: 1, justifyContent: 'center' }}>
-        <PageIntro art={ring} title={title} message={message} />
-      </Stack>
+      <BatchProgress {...describeProgress(progress)} />
     </BackfillFrame>
   );
 }

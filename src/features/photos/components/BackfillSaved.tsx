@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button, IconTile, Inline, showToast, useAction } from '@/components/ui';
+import { Button, IconTile, Inline } from '@/components/ui';
 import { ReviewCard } from '@/features/days/components/ReviewCard';
-import { useCore } from '@/features/days/hooks/use-ledger';
-import { undoBatch } from '@/features/imports/services/batch.service';
+import { useUndoBatch } from '@/features/imports/hooks/use-undo-batch';
 import type { Batch } from '@/features/imports/types/batch.types';
 import { PresenceCard } from '@/features/presence/components/PresenceCard';
 import { PageIntro } from '@/features/settings/components/PageIntro';
@@ -18,12 +17,7 @@ interface Props {
 
 export function BackfillSaved({ batch, filledDayCount, onReset }: Props): ReactNode {
   const navigation = useNavigation();
-  const core = useCore();
-  const undoAction = useAction(async () => {
-    await undoBatch(core, batch.id);
-    onReset();
-    showToast('Photo backfill undone');
-  }, 'That couldn’t be undone. Nothing was changed, so try again.');
+  const undoAction = useUndoBatch('Photo backfill undone', onReset);
   return (
     <BackfillFrame
       footer={
@@ -36,7 +30,7 @@ export function BackfillSaved({ batch, filledDayCount, onReset }: Props): ReactN
               label="Undo"
               variant="secondary"
               busy={undoAction.busy}
-              onPress={() => undoAction.run()}
+              onPress={() => undoAction.run(batch)}
             />
           </Inline>
         </>
