@@ -1,21 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import {
-  BackHeader,
-  Banner,
-  Button,
-  Loading,
-  ProgressBar,
-  Screen,
-  Section,
-  useAction,
-} from '@/components/ui';
+import { BackHeader, Button, ProgressBar, Screen, Section, useAction } from '@/components/ui';
 import { LastBackupCard } from '@/features/backup/components/LastBackupCard';
 import { RowCountsCard } from '@/features/backup/components/RowCountsCard';
 import { useBackupStatus } from '@/features/backup/hooks/use-backup-status';
-import { useFocusQuery } from '@/features/backup/hooks/use-focus-query';
 import { readDataSummary } from '@/features/backup/services/data-summary';
 import { shareBackup } from '@/features/backup/services/share-backup';
 import { useCore } from '@/features/days/hooks/use-ledger';
+import { LoadStatus } from '@/features/reports/components/LoadStatus';
+import { useFocusQuery } from '@/features/reports/hooks/use-focus-query';
 import { useServices } from '@/providers/services.context';
 import { formatRange } from '@/utils/format';
 
@@ -47,12 +39,7 @@ export function BackupScreen(): ReactNode {
       }
     >
       {status && <LastBackupCard status={status} />}
-      {summaryError !== undefined && (
-        <Banner tone="danger" title="Your history couldn’t be read">
-          <Button label="Try again" variant="secondary" grow onPress={reloadSummary} />
-        </Banner>
-      )}
-      {!summary && summaryError === undefined && <Loading label="Counting your records" />}
+      {!summary && <LoadStatus subject="records" error={summaryError} onRetry={reloadSummary} />}
       {summary && (
         <Section
           caption="What goes in"

@@ -12,3 +12,8 @@ export const daySchema = number()
 export const countrySchema = string()
   .required('Choose a country.')
   .test('is-country', 'Choose a country.', isCountryCode);
+
+export const nullableCountrySchema = string()
+  .nullable()
+  .defined()
+  .test('is-country', 'Choose a country.', (code) => code === null || isCountryCode(code));

@@ -69,3 +69,8 @@ export function plural(count: number, one: string, many = `${one}s`): string {
 export function formatList(items: readonly string[]): string {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** Replaces each space in `text` with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

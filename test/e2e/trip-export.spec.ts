@@ -34,7 +34,7 @@ test('acceptance check 9: three trips export as three CSV rows', async ({ page }
 test('a shortcut sets the range of the preview and the PDF', async ({ page }) => {
   await visit(page, '/reports/trips', { history: EXPAT_2025 });
   await page.getByRole('radio', { name: 'This year' }).click();
-  await expect(getStat(page, 'Trips', 1)).toBeVisible();
+  await expect(getStat(page, 'Trip', 1)).toBeVisible();
   const pdf = await PDFDocument.load((await downloadFile(getButton(page, 'Export PDF'))).bytes);
   expect(pdf.getTitle()).toBe('Travel history · Jan 1 – Mar 1, 2026');
 });

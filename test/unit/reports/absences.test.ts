@@ -1,4 +1,6 @@
 import { buildAbsencesCsv } from '@/features/reports/utils/absences';
+import { renderTravelHtml } from '@/features/reports/utils/print/travel-document';
+import { getTravelFigures } from '@/features/reports/utils/travel-report';
 import { createStay } from '../../fixtures/report-scenarios';
 import { openApp } from '../../support/app';
 import { getTravelReport, parseCsv, parseRange } from '../../support/reports';
@@ -6,10 +8,14 @@ import { getTravelReport, parseCsv, parseRange } from '../../support/reports';
 const SAN_DIEGO = { lat: 32.83, lon: -117.0 };
 const TIJUANA = { lat: 32.45, lon: -116.95 };
 
-/** Returns the CSV's data rows for absences from the US, as of March 31, 2025. */
-async function getAbsenceRows(scenario, range = {}) {
+/** Returns the report of absences from the US, as of March 31, 2025. */
+async function getAbsenceReport(scenario, range = {}) {
   const app = await openApp({ today: '2025-03-31', ...scenario });
-  const { absences } = getTravelReport(app, { layout: 'absences', ...range });
+  return getTravelReport(app, { layout: 'absences', ...range });
+}
+
+async function getAbsenceRows(scenario, range = {}) {
+  const { absences } = await getAbsenceReport(scenario, range);
   return parseCsv(buildAbsencesCsv(absences)).slice(1);
 }
 
@@ -83,4 +89,36 @@ test('leaves the return of an ongoing absence empty, and counts through yesterda
 test('leaves the departure empty when the record starts abroad', async () => {
   const stays = [createStay('JP', '2025-03-01', '2025-03-05'), createStay('US', '2025-03-05', '2025-03-31')];
   expect(await getAbsenceRows({ stays })).toEqual([['', '2025-03-05', '4', 'Japan', '0']]);
+});
+
+test.each([
+  ['2025-03-01', '2025-03-31', 9],
+  ['2025-03-12', '2025-03-31', 3],
+  ['2025-03-01', '2025-03-07', 2],
+  ['2025-03-15', '2025-03-31', 0],
+])('the total from %s to %s counts only its %i whole days', async (start, end, expectedDays) => {
+  const report = await getAbsenceReport({ stays: TWO_ABSENCES }, parseRange(start, end));
+  expect(getTravelFigures(report)).toContainEqual({ label: 'Whole days away', value: String(expectedDays) });
+});
+
+test('the total of a record spent wholly abroad runs from its first day through yesterday', async () => {
+  const report = await getAbsenceReport({ stays: [createStay('JP', '2025-03-01', '2025-03-31')] });
+  expect(report.wholeDaysAway).toBe(30);
+});
+
+test('a figure of 1 has a singular label', async () => {
+  const report = await getAbsenceReport({ stays: TWO_ABSENCES }, parseRange('2025-03-01', '2025-03-06'));
+  expect(getTravelFigures(report).map(({ label }) => label)).toEqual([
+    'Absence',
+    'Whole day away',
+    'Gap days',
+  ]);
+});
+
+test.each([
+  ['2025-03-31', 'Still away'],
+  ['2025-03-25', 'Not recorded'],
+])('a record that ends abroad on %s prints the return as "%s"', async (end, expectedText) => {
+  const stays = [createStay('US', '2025-03-01', '2025-03-20'), createStay('JP', '2025-03-20', end)];
+  expect(renderTravelHtml(await getAbsenceReport({ stays }))).toContain(`<td>${expectedText}</td>`);
 });

@@ -1,6 +1,8 @@
+import { editDay } from '@/features/days/services/day-edit.service';
+import { describeOmissions } from '@/features/reports/utils/describe-omissions';
 import { renderDayListHtml, renderSummaryHtml } from '@/features/reports/utils/print/tax-documents';
 import { fromIso } from '@/utils/day';
-import { createStay, EXPAT_2025, THREE_TRIPS } from '../../fixtures/report-scenarios';
+import { createStay, EXPAT_2025, FERRY_CROSSING, THREE_TRIPS } from '../../fixtures/report-scenarios';
 import { openApp } from '../../support/app';
 import { getFiling, parseRange } from '../../support/reports';
 
@@ -64,4 +66,57 @@ test('flags a travel day when an override replaces a recorded arrival', async ()
     edits: [{ date: '2025-06-02', country: 'GB' }],
   });
   expect(checks.missingTravelDays).toEqual([fromIso('2025-06-02')]);
+});
+
+describe('possible travel days', () => {
+  const firstYear = { today: '2026-04-10', stays: [createStay('PT', '2025-03-15', '2026-04-10')] };
+
+  test('include the first day of the record when the period has no day to spare', async () => {
+    expect((await getChecks(firstYear)).possibleTravelDays).toEqual([fromIso('2025-03-15')]);
+  });
+
+  test('are mentioned before an export', async () => {
+    expect(describeOmissions(getFiling(await openApp(firstYear), 2025))).toContain('1 counted day');
+  });
+
+  test('exclude a day marked in transit', async () => {
+    const checks = await getChecks({ ...firstYear, edits: [{ date: '2025-03-15', inTransit: true }] });
+    expect(checks.possibleTravelDays).toEqual([]);
+  });
+
+  test.each([
+    [331, '2025-07-05', ['2025-05-31', '2025-07-05']],
+    [332, '2025-07-04', []],
+  ])(
+    'beside a gap are listed only if they decide the test: %i full days',
+    async (_, gapEnd, expectedDates) => {
+      const stays = [createStay('FR', '2024-12-01', '2025-05-31'), createStay('FR', gapEnd, '2026-01-05')];
+      const checks = await getChecks({ today: '2026-01-05', stays });
+      expect(checks.possibleTravelDays).toEqual(expectedDates.map(fromIso));
+    },
+  );
+});
+
+describe('claimable days', () => {
+  test('include a sea crossing while the test is not met', async () => {
+    expect((await getChecks(FERRY_CROSSING)).claimableDays).toEqual([fromIso('2025-06-02')]);
+  });
+
+  test('exclude a day that is already claimed', async () => {
+    const app = await openApp(FERRY_CROSSING);
+    await editDay(app.core, fromIso('2025-06-02'), { claimed: true });
+    expect(getFiling(app, 2025).checks.claimableDays).toEqual([]);
+  });
+
+  test('exclude a day before the foreign tax home', async () => {
+    expect((await getChecks({ ...FERRY_CROSSING, taxHomeStart: '2025-06-03' })).claimableDays).toEqual([]);
+  });
+
+  test('are omitted when the whole tax year qualifies', async () => {
+    const stays = [
+      createStay('ES', '2024-12-01', '2025-05-31'),
+      createStay('IT', '2025-06-06', '2026-01-05'),
+    ];
+    expect((await getChecks({ ...FERRY_CROSSING, today: '2026-01-05', stays })).claimableDays).toEqual([]);
+  });
 });

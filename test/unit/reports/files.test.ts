@@ -1,5 +1,5 @@
 import JSZip from 'jszip';
-import { deleteReport, exportReport, listReports } from '@/features/reports/services/reports.service';
+import { deleteReport, exportReport, readReports } from '@/features/reports/services/reports.service';
 import { buildTaxFile, listTaxOutputs } from '@/features/reports/services/tax-files';
 import { renderDayListHtml, renderSummaryHtml } from '@/features/reports/utils/print/tax-documents';
 import { buildSummaryCsv } from '@/features/reports/utils/tax-csv';
@@ -24,7 +24,7 @@ beforeEach(async () => {
 });
 
 async function expectNoReports() {
-  expect(await listReports(app.core.db)).toEqual([]);
+  expect(await app.core.db.read(readReports)).toEqual([]);
   expect(files.files.size).toBe(0);
 }
 
@@ -37,12 +37,12 @@ describe('saved reports', () => {
   test('the list is sorted newest first', async () => {
     await exportReport(app.core, files, { ...FILE, title: 'First' });
     await exportReport(app.core, files, { ...FILE, title: 'Second' });
-    expect((await listReports(app.core.db)).map((report) => report.title)).toEqual(['Second', 'First']);
+    expect((await app.core.db.read(readReports)).map((report) => report.title)).toEqual(['Second', 'First']);
   });
 
   test('deleting removes the row and the file', async () => {
     await exportReport(app.core, files, FILE);
-    const [report] = await listReports(app.core.db);
+    const [report] = await app.core.db.read(readReports);
     await deleteReport(app.core.db, files, report);
     await expectNoReports();
   });

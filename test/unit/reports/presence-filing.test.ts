@@ -1,4 +1,4 @@
-import { explainExclusion, explainFiling } from '@/features/reports/utils/describe-filing';
+import { explainExclusion, explainExtension, explainFiling } from '@/features/reports/utils/describe-filing';
 import { computeExclusion } from '@/features/reports/utils/exclusion';
 import { getTaxYears } from '@/features/reports/utils/filing';
 import { renderSummaryHtml } from '@/features/reports/utils/print/tax-documents';
@@ -105,7 +105,11 @@ describe('a user who has not qualified', () => {
   });
 
   test('is pointed to Form 2350 in the summary', async () => {
-    expect(renderSummaryHtml(getFiling(await openApp(scenario), 2025))).toContain('Form 2350');
+    expect(renderSummaryHtml(getFiling(await openApp(scenario), 2025))).toContain('file Form 2350');
+  });
+
+  test('needs no extension for a return that is due after the qualifying date', async () => {
+    expect(explainExtension(getFiling(await openApp(scenario), 2026))).toContain('won’t need Form 2350');
   });
 
   test('has no qualifying date for a year that ended before the first day abroad', async () => {

@@ -1,3 +1,4 @@
+import { explainFiling } from '@/features/reports/utils/describe-filing';
 import { buildSummaryCsv } from '@/features/reports/utils/tax-csv';
 import { fromIso } from '@/utils/day';
 import { EXPAT_2025 } from '../../fixtures/report-scenarios';
@@ -51,4 +52,10 @@ test('line 14 lists only the US visits', async () => {
 test('trips away exclude the country of residence and the trip before moving there', async () => {
   const { tripsAway } = await getResidenceFiling('2025-01-10');
   expect(tripsAway.map((trip) => trip.country)).toEqual(['US', 'TR', 'CW', 'ST']);
+});
+
+test('a residence that does not qualify yet points to a presence test that is met', async () => {
+  expect(explainFiling(await getResidenceFiling('2025-01-10'))).toContain(
+    'already meet the physical presence test',
+  );
 });

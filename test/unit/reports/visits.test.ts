@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { editDay } from '@/features/days/services/day-edit.service';
+import { describeOmissions } from '@/features/reports/utils/describe-omissions';
 import { buildSummaryCsv } from '@/features/reports/utils/tax-csv';
 import { findPreviousWork, isUsVisit, upsertWork } from '@/features/reports/utils/visits';
 import { fromIso, toIso } from '@/utils/day';
@@ -77,4 +78,20 @@ test('upsertWork replaces only the answer for the same visit', async () => {
     JUNE_WORK,
     { ...JANUARY_WORK, days: 1, income: 500 },
   ]);
+});
+
+describe('when recording began during a trip', () => {
+  test('only that trip has a blank arrival date', async () => {
+    const rows = parseCsv(buildSummaryCsv(getFiling(await openApp(FERRY_CROSSING), 2025)));
+    expect(rows.filter(([line]) => line === '18').map((cells) => cells.slice(1, 3))).toEqual([
+      ['Spain', ''],
+      ['Italy', '2025-06-02'],
+    ]);
+  });
+
+  test('the blank date is mentioned before an export', async () => {
+    expect(describeOmissions(getFiling(await openApp(FERRY_CROSSING), 2025))).toContain(
+      'arrival date is blank',
+    );
+  });
 });

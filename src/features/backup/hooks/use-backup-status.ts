@@ -1,8 +1,8 @@
 import { useCore, useLedger } from '@/features/days/hooks/use-ledger';
+import { useFocusQuery } from '@/features/reports/hooks/use-focus-query';
 import { dayAt, type Day } from '@/utils/day';
 import { readBackupTimestamps } from '../services/backup-timestamps';
 import { getBackupStatus, type BackupStatus } from '../utils/backup-status';
-import { useFocusQuery } from './use-focus-query';
 
 /** `status` is undefined until the query completes. */
 export function useBackupStatus(): { status: BackupStatus | undefined; reload: () => void } {

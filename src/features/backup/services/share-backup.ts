@@ -1,5 +1,5 @@
 import type { Core } from '@/features/days/types/core.types';
-import { deleteReport, exportReport, listReports } from '@/features/reports/services/reports.service';
+import { deleteReport, exportReport, readReports } from '@/features/reports/services/reports.service';
 import type { Services } from '@/services/services.types';
 import { toIso } from '@/utils/day';
 import type { ProgressCallback } from '../types/backup.types';
@@ -14,7 +14,7 @@ export async function shareBackup(
 ): Promise<void> {
   const { db, clock, journal } = core;
   const { firstDay, today } = journal.store.getState();
-  const previousBackups = (await listReports(db)).filter((report) => report.kind === 'backup');
+  const previousBackups = (await db.read(readReports)).filter((report) => report.kind === 'backup');
   await exportReport(core, exports, {
     kind: 'backup',
     title: 'Backup',

@@ -1,13 +1,7 @@
 import { array, boolean, number, object, string, type ObjectSchema } from 'yup';
 import type { DayEdit } from '@/features/days/types/edit.types';
-import { isCountryCode } from '@/utils/countries';
-import { daySchema } from '@/utils/field-schemas';
+import { daySchema, nullableCountrySchema } from '@/utils/field-schemas';
 import { POINT_SOURCES } from './point-sources';
-
-const nullableCountrySchema = string()
-  .nullable()
-  .defined()
-  .test((code) => code === null || isCountryCode(code));
 
 export const dayEditSchema: ObjectSchema<DayEdit> = object({
   day: daySchema.required(),

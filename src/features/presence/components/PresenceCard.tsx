@@ -13,12 +13,10 @@ import {
 } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
 import { useTheme } from '@/theme/use-theme';
-import { formatDay, formatNumber, formatRange } from '@/utils/format';
+import { formatDay, formatNumber, formatRange, preventLineBreaks } from '@/utils/format';
 import { describePresence, type PresenceStage } from '../utils/describe-presence';
 import { REQUIRED_DAYS } from '../utils/period';
 import { presenceOf } from '../utils/presence';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 const STAGES: Record<PresenceStage, PillProps> = {
   'not-started': { label: 'Not started', tone: 'accent' },
@@ -59,9 +57,7 @@ export function PresenceCard({ onPress }: { onPress: () => void }): ReactNode {
             <Text variant={layout === 'small' ? 'subtitle' : 'headline'}>{headline}</Text>
             <Text>
               {outlook}
-              {date && (
-                <Text variant="bodyStrong" color="accent">{` ${date.replaceAll(' ', NO_BREAK_SPACE)}.`}</Text>
-              )}
+              {date && <Text variant="bodyStrong" color="accent">{` ${preventLineBreaks(date)}.`}</Text>}
             </Text>
           </Stack>
           {best && (

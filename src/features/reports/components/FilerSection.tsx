@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { CountryPicker, Row, RowGroup, Section } from '@/components/ui';
+import { TaxHomeRow } from '@/features/settings/components/TaxHomeRow';
 import { countryName } from '@/utils/countries';
 import type { SaveAnswers } from '../hooks/use-filing';
 import { FilerNameSheet } from '../modals/FilerNameSheet';
@@ -17,7 +18,7 @@ function EmploymentRow({ filing, onSave }: { filing: PresenceFiling; onSave: Sav
   return (
     <>
       <Row
-        icon="briefcase-outline"
+        icon="business-outline"
         title="Main country of work"
         detail={describeEmploymentCountry(filing)}
         onPress={() => setIsPicking(true)}
@@ -38,7 +39,7 @@ function EmploymentRow({ filing, onSave }: { filing: PresenceFiling; onSave: Sav
   );
 }
 
-/** The filer's name and, for the presence test, line 17. */
+/** The filer's name, tax home and, for the presence test, line 17. */
 export function FilerSection({ filing, onSave }: { filing: Filing; onSave: SaveAnswers }): ReactNode {
   const [isEditingName, setIsEditingName] = useState(false);
   const { filerName } = filing.answers;
@@ -52,6 +53,7 @@ export function FilerSection({ filing, onSave }: { filing: Filing; onSave: SaveA
           onPress={() => setIsEditingName(true)}
         />
         {filing.test === 'presence' && <EmploymentRow filing={filing} onSave={onSave} />}
+        <TaxHomeRow />
       </RowGroup>
       {isEditingName && (
         <FilerNameSheet filerName={filerName} onSave={onSave} onClose={() => setIsEditingName(false)} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Banner, Columns, EmptyState } from '@/components/ui';
 import type { SaveAnswers } from '../hooks/use-filing';
 import type { Filing } from '../types/filing.types';
-import { describeProjection, explainFiling, EXTENSION_ADVICE } from '../utils/describe-filing';
+import { describeProjection, explainExtension, explainFiling } from '../utils/describe-filing';
 import { hasContent } from '../utils/filing';
 import { ExclusionSection } from './ExclusionSection';
 import { FilerSection } from './FilerSection';
@@ -29,7 +29,9 @@ export function FilingDetails({ filing, onSave }: { filing: Filing; onSave: Save
     <Columns
       left={
         <>
-          {projection && <Banner tone="accent" icon="time" title={projection} message={EXTENSION_ADVICE} />}
+          {projection && (
+            <Banner tone="accent" icon="time" title={projection} message={explainExtension(filing)} />
+          )}
           {filing.test === 'presence' ? (
             <PeriodCard filing={filing} onSave={onSave} />
           ) : (

@@ -11,6 +11,8 @@ const TILES: Record<FindingKind, ReactNode> = {
   gap: <GapTile />,
   'before-record': <IconTile name="time-outline" tone="neutral" />,
   'travel-day': <IconTile name="airplane-outline" tone="warning" />,
+  'possible-travel-day': <IconTile name="airplane-outline" tone="warning" />,
+  claimable: <IconTile name="boat-outline" />,
   cuba: <Flag code="CU" size={40} />,
 };
 

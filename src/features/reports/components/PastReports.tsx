@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { Card, EmptyState, Row, Section } from '@/components/ui';
 import { useServices } from '@/providers/services.context';
-import { useReports } from '../hooks/use-reports';
+import { useFocusQuery } from '../hooks/use-focus-query';
 import { ReportSheet } from '../modals/ReportSheet';
+import { readReports } from '../services/reports.service';
 import type { Report } from '../types/report.types';
 import { formatCreatedAt, getFileExtension } from '../utils/describe-report';
 import { FormatTile } from './FormatTile';
@@ -11,7 +12,7 @@ import { PagedRows } from './PagedRows';
 
 export function PastReports(): ReactNode {
   const { clock } = useServices();
-  const { value: reports, error, reload } = useReports();
+  const { value: reports, error, reload } = useFocusQuery(readReports);
   const [selectedReport, setSelectedReport] = useState<Report | null>(null);
 
   if (!reports) return <LoadStatus subject="past reports" error={error} onRetry={reload} />;

@@ -17,6 +17,13 @@ function formatAbsenceDates({ departureDay, returnDay }: Absence): string {
   return returnDay === null ? 'Your whole record' : `Until ${formatDay(returnDay)}`;
 }
 
+function describeAbsence(absence: Absence): string {
+  const countries = formatAbsenceCountries(absence);
+  return absence.gapDays > 0
+    ? `${countries}\nIncludes ${plural(absence.gapDays, 'day')} with no record`
+    : countries;
+}
+
 function renderAbsenceRow(absence: Absence): ReactNode {
   return (
     <Row
@@ -24,7 +31,7 @@ function renderAbsenceRow(absence: Absence): ReactNode {
       testID="report-absence"
       icon="airplane-outline"
       title={formatAbsenceDates(absence)}
-      detail={formatAbsenceCountries(absence)}
+      detail={describeAbsence(absence)}
       trailing={<DayCount count={absence.wholeDays} />}
     />
   );
@@ -55,11 +62,15 @@ export function TravelPreview({ report }: { report: TravelReport | null }): Reac
   const { query, trips, absences } = report;
   const gapDayCount = countGapDays(report);
   const note = getPreviewNote(report);
+  const isTotalClipped = report.wholeDaysAway < absences.reduce((sum, { wholeDays }) => sum + wholeDays, 0);
   return (
     <>
       <Card>
         <CardHeader caption="Preview" />
         <Stats items={getTravelFigures(report)} />
+        {isTotalClipped && (
+          <Text variant="detail">The total counts only these dates. Each absence is listed whole.</Text>
+        )}
         {note && <Text variant="detail">{note}</Text>}
       </Card>
       {gapDayCount > 0 && (

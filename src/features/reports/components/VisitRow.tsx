@@ -12,6 +12,11 @@ function describeWork({ work }: UsVisit): string {
   return `${plural(work.days, 'business day')} · ${DISPLAY_FORMAT.formatDollars(work.income)}`;
 }
 
+function formatVisitDates(visit: Visit): string {
+  if (visit.hasArrivalDate) return visit.isOngoing ? `Since ${formatDay(visit.start)}` : formatRange(visit);
+  return visit.isOngoing ? 'Since before your record begins' : `Until ${formatDay(visit.end)}`;
+}
+
 export function VisitRow({
   visit,
   onEditWork,
@@ -19,7 +24,7 @@ export function VisitRow({
   visit: Visit;
   onEditWork: (visit: UsVisit) => void;
 }): ReactNode {
-  const dates = visit.isOngoing ? `Since ${formatDay(visit.start)}` : formatRange(visit);
+  const dates = formatVisitDates(visit);
   const title = getVisitName(visit);
   const leading = visit.country ? <Flag code={visit.country} /> : <IconTile name="boat-outline" size={34} />;
   if (!isUsVisit(visit)) {

@@ -2,28 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, ChoiceRow, RowGroup, Sheet, Text } from '@/components/ui';
 import { useServices } from '@/providers/services.context';
-import { plural } from '@/utils/format';
 import { ExportError } from '../components/ExportError';
 import { FormatTile } from '../components/FormatTile';
 import { useExport } from '../hooks/use-export';
 import { buildTaxFile, explainMissingForm, listTaxOutputs } from '../services/tax-files';
 import type { Filing } from '../types/filing.types';
-import { countGapDays } from '../utils/coverage';
-import { isUsVisit } from '../utils/visits';
-
-/** Describes the gaps and unanswered US visits of `filing`; empty if it has neither. */
-function describeOmissions({ checks, visits }: Filing): string {
-  const gapDayCount = countGapDays(checks);
-  const unansweredCount = visits.filter((visit) => isUsVisit(visit) && !visit.work).length;
-  const sentences = [];
-  if (gapDayCount > 0) {
-    sentences.push(`With ${plural(gapDayCount, 'gap day')}, your summary will say “gaps present”.`);
-  }
-  if (unansweredCount > 0) {
-    sentences.push(`Business days and income are blank for ${plural(unansweredCount, 'US visit')}.`);
-  }
-  return sentences.join(' ');
-}
+import { describeOmissions } from '../utils/describe-omissions';
 
 export function TaxExportSheet({ filing, onClose }: { filing: Filing; onClose: () => void }): ReactNode {
   const services = useServices();
@@ -44,7 +28,7 @@ export function TaxExportSheet({ filing, onClose }: { filing: Filing; onClose: (
   );
   return (
     <Sheet caption={`Tax year ${filing.year}`} title="Choose a file" footer={footer} onClose={onClose}>
-      {omissions !== '' && <Banner tone="warning" title="Not complete yet" message={omissions} />}
+      {omissions !== '' && <Banner tone="warning" title="Check before filing" message={omissions} />}
       {missingFormReason && <Text variant="detail">{missingFormReason}</Text>}
       <View role="radiogroup" aria-label="File">
         <RowGroup>

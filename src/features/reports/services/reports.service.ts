@@ -1,12 +1,13 @@
 import type { Database } from '@/db/database';
 import type { Core } from '@/features/days/types/core.types';
 import type { Exports } from '@/services/exports/exports.types';
+import type { Sql } from '@/services/sqlite/sqlite.types';
 import type { Report, ReportFile } from '../types/report.types';
 import { reportsTable } from './tables';
 
 /** Returns every saved report, newest first. */
-export function listReports(db: Database): Promise<Report[]> {
-  return db.read((sql) => reportsTable.select(sql, 'ORDER BY createdAt DESC, rowid DESC'));
+export function readReports(sql: Sql): Promise<Report[]> {
+  return reportsTable.select(sql, 'ORDER BY createdAt DESC, rowid DESC');
 }
 
 /** Deletes the file before its row, so that a failure cannot orphan the file. */

@@ -1,7 +1,6 @@
 import { array, number, object, string, type ObjectSchema } from 'yup';
 import { defineTable } from '@/db/table';
-import { isCountryCode } from '@/utils/countries';
-import { countrySchema, daySchema } from '@/utils/field-schemas';
+import { countrySchema, daySchema, nullableCountrySchema } from '@/utils/field-schemas';
 import type { Report } from '../types/report.types';
 import { HOUSING_KINDS, TAX_TESTS, type TaxAnswers } from '../types/tax.types';
 
@@ -29,10 +28,6 @@ export const taxAnswersTable = defineTable<TaxAnswers>('tax_answers', {
 });
 
 const optionalDay = daySchema.nullable().defined();
-const optionalCountry = string()
-  .nullable()
-  .defined()
-  .test('is-country', 'Choose a country.', (code) => code === null || isCountryCode(code));
 const count = number().integer().min(0).required();
 
 export const taxAnswersSchema: ObjectSchema<TaxAnswers> = object({
@@ -40,8 +35,8 @@ export const taxAnswersSchema: ObjectSchema<TaxAnswers> = object({
   test: string().oneOf(TAX_TESTS).required(),
   filerName: string().defined(),
   periodStart: optionalDay,
-  employmentCountry: optionalCountry,
-  residenceCountry: optionalCountry,
+  employmentCountry: nullableCountrySchema,
+  residenceCountry: nullableCountrySchema,
   residenceStart: optionalDay,
   residenceEnd: optionalDay,
   housing: string().oneOf(HOUSING_KINDS).nullable().defined(),

@@ -13,6 +13,8 @@ export interface Visit extends DayRange {
   country: CountryCode | null;
   /** The intersection of the trip and the filing's range. */
   clippedRange: DayRange;
+  /** False if `start` is only the date on which recording began. */
+  hasArrivalDate: boolean;
   isOngoing: boolean;
   /** Column (d) of line 18. */
   fullDays: number;
@@ -41,6 +43,10 @@ export interface Checks extends Coverage {
   cubaRanges: DayRange[];
   /** Counted days adjacent to a day spent wholly in the US. */
   missingTravelDays: Day[];
+  /** Counted days adjacent to a day with no data. Empty if the period has 330 days without them. */
+  possibleTravelDays: Day[];
+  /** Uncounted days that the user may claim. Empty if the whole tax year already qualifies. */
+  claimableDays: Day[];
 }
 
 export interface Residence {

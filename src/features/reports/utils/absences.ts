@@ -1,6 +1,6 @@
 import type { Ledger } from '@/features/days/types/day.types';
 import { countryName, type CountryCode } from '@/utils/countries';
-import { toIso, type Day, type DayRange } from '@/utils/day';
+import { overlap, rangeLength, toIso, type Day, type DayRange } from '@/utils/day';
 import { toCsv } from './csv';
 
 /** An interval outside a base country that spans at least one midnight. */
@@ -62,6 +62,19 @@ export function listAbsences(ledger: Ledger, range: DayRange, baseCountry: Count
         (departureDay ?? ledger.firstDay) <= range.end && (returnDay ?? ledger.today) >= range.start,
     )
     .reverse();
+}
+
+/** Counts the whole days of `absences` that lie inside `range`. */
+export function countWholeDays(
+  { firstDay, today }: Ledger,
+  absences: readonly Absence[],
+  range: DayRange,
+): number {
+  return absences.reduce((dayCount, { departureDay, returnDay }) => {
+    const start = departureDay === null ? firstDay : departureDay + 1;
+    const end = Math.min(returnDay ?? today, today) - 1;
+    return dayCount + rangeLength(overlap({ start, end }, range));
+  }, 0);
 }
 
 export function formatAbsenceCountries({ countries }: Absence): string {

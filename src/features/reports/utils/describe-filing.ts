@@ -1,21 +1,19 @@
 import { REQUIRED_DAYS } from '@/features/presence/utils/period';
-import type { TaxPeriod } from '@/features/presence/utils/tax-year';
+import { proposeTaxPeriod, type TaxPeriod } from '@/features/presence/utils/tax-year';
 import type { Tone } from '@/theme/colors';
 import { countryInSentence } from '@/utils/countries';
-import { rangeLength, yearRange } from '@/utils/day';
-import { formatDay, formatRange, plural } from '@/utils/format';
+import { dayOf, rangeLength, yearRange } from '@/utils/day';
+import { formatDay, formatRange, plural, preventLineBreaks } from '@/utils/format';
 import type { Filing, PresenceFiling, ResidenceFiling } from '../types/filing.types';
 import type { Figure } from '../types/report.types';
 import type { TaxTest } from '../types/tax.types';
+import { createCountFigure } from './figures';
 import { DISPLAY_FORMAT } from './form-lines';
 
 export const TEST_NAMES: Record<TaxTest, string> = {
   presence: 'Physical presence',
   residence: 'Bona fide residence',
 };
-
-export const EXTENSION_ADVICE =
-  'If your return is due before then, file Form 2350 by its due date to ask for more time. It extends filing, not payment.';
 
 const NO_VALUE = '–';
 
@@ -77,7 +75,15 @@ function explainResidence({ residence, exclusion, qualifiesOn, year, ledger }: R
 
 /** Explains the test result and, for the presence test, the choice of period. */
 export function explainFiling(filing: Filing): string {
-  if (filing.test === 'residence') return explainResidence(filing);
+  if (filing.test === 'residence') {
+    const { residence, exclusion, ledger, year } = filing;
+    const explanation = explainResidence(filing);
+    const hasAlternative =
+      residence !== null && exclusion === null && proposeTaxPeriod(ledger, year).qualified;
+    return hasAlternative
+      ? `${explanation} You already meet the physical presence test for ${year}.`
+      : explanation;
+  }
   const isProposed = filing.period.start === filing.proposedPeriod.start;
   return isProposed ? explainProposedPeriod(filing) : explainCustomPeriod(filing);
 }
@@ -85,7 +91,15 @@ export function explainFiling(filing: Filing): string {
 /** States the projected qualifying date; null when there is none. */
 export function describeProjection({ test, qualifiesOn }: Filing): string | null {
   if (qualifiesOn === null) return null;
-  return `${test === 'presence' ? 'Stay abroad' : 'Stay resident'} and you qualify on ${formatDay(qualifiesOn)}`;
+  return `${test === 'presence' ? 'Stay abroad' : 'Stay resident'} and you qualify on ${preventLineBreaks(formatDay(qualifiesOn))}`;
+}
+
+/** Relates the projected qualifying date to the return's due date. */
+export function explainExtension({ year, qualifiesOn }: Filing): string {
+  if (qualifiesOn !== null && qualifiesOn < dayOf(year + 1, 4, 15)) {
+    return `That is before your ${year} return is due, so you won’t need Form 2350 to ask for more time.`;
+  }
+  return `Your return is normally due on April 15, ${year + 1}, or June 15 if you live and work abroad. If that is too soon, file Form 2350 by then. It extends filing, not payment.`;
 }
 
 /** Returns the footnote for lines 37 to 40. */
@@ -103,7 +117,7 @@ export function getFilingFigures(filing: Filing): Figure[] {
   return [
     filing.test === 'presence'
       ? { label: 'Full days', value: String(filing.period.fullDays) }
-      : { label: 'US visits', value: String(filing.visits.length) },
+      : createCountFigure(filing.visits.length, 'US visit', 'US visits'),
     { label: `Days in ${filing.year}`, value: String(daysInYear ?? NO_VALUE) },
     { label: 'Exclusion limit', value: limit === null ? NO_VALUE : DISPLAY_FORMAT.formatDollars(limit) },
   ];

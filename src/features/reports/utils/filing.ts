@@ -8,7 +8,7 @@ import type { CountryCode } from '@/utils/countries';
 import { overlap, partsOf, rangeLength, yearRange, type Day } from '@/utils/day';
 import type { Filing, PresenceFiling, Residence, ResidenceFiling } from '../types/filing.types';
 import type { TaxAnswers } from '../types/tax.types';
-import { runChecks } from './checks';
+import { runCommonChecks, runPresenceChecks } from './checks';
 import { computeExclusion } from './exclusion';
 import { tripsIn } from './trip-list';
 import { isUsVisit, listVisits } from './visits';
@@ -60,7 +60,7 @@ function buildPresenceFiling(ledger: Ledger, answers: TaxAnswers): PresenceFilin
     range: { start: period.start, end: period.end },
     employmentCountry: answers.employmentCountry ?? listForeignCountries(ledger, year)[0] ?? null,
     visits: listVisits(ledger, period, usWork),
-    checks: runChecks(ledger, period),
+    checks: runPresenceChecks(ledger, period),
     exclusion: period.qualified ? computeExclusion(year, period.daysInYear) : null,
     qualifiesOn: proposedPeriod.qualified ? null : projectQualifyingDate(ledger, year),
   };
@@ -84,8 +84,7 @@ function buildResidenceFiling(ledger: Ledger, answers: TaxAnswers): ResidenceFil
     residence,
     range,
     visits: listVisits(ledger, range, answers.usWork).filter(isUsVisit),
-    // This test does not count full days, so a missing travel day cannot affect it.
-    checks: { ...runChecks(ledger, range), missingTravelDays: [] },
+    checks: runCommonChecks(ledger, range),
     tripsAway: [],
     exclusion: null,
     qualifiesOn: null,

@@ -9,7 +9,7 @@ import { getVisitName, isUsVisit } from './visits';
 interface ValueFormat {
   formatDate: (day: Day) => string;
   formatDollars: (amount: number) => string;
-  /** The text for US business days and income that the user has not entered. */
+  /** The text for an arrival date, US business days or income that the user has not entered. */
   unansweredText: string;
 }
 
@@ -79,8 +79,11 @@ export function formatResidenceEnd({ end }: Residence, { formatDate }: ValueForm
 
 /** Returns one cell per column of `VISIT_TABLES[test]`. */
 export function formatVisitCells(test: TaxTest, visit: Visit, format: ValueFormat): string[] {
-  const { start, end, isOngoing, fullDays, work } = visit;
-  const dateCells = [format.formatDate(start), isOngoing ? ONGOING_TEXT : format.formatDate(end)];
+  const { start, end, hasArrivalDate, isOngoing, fullDays, work } = visit;
+  const dateCells = [
+    hasArrivalDate ? format.formatDate(start) : format.unansweredText,
+    isOngoing ? ONGOING_TEXT : format.formatDate(end),
+  ];
   const emptyCell = isUsVisit(visit) ? format.unansweredText : '';
   const workCells = work ? [String(work.days), format.formatDollars(work.income)] : [emptyCell, emptyCell];
   return test === 'presence'

@@ -4,11 +4,11 @@ import { staySchema } from '@/features/stays/utils/stay-schema';
 import { countryTotals, type CountryTotal, type Trip } from '@/features/trips/utils/trips';
 import { dayOf, partsOf, yearRange, type Day, type DayRange } from '@/utils/day';
 import { countrySchema } from '@/utils/field-schemas';
-import { formatNumber } from '@/utils/format';
 import { TRAVEL_LAYOUTS, type Coverage, type Figure, type TravelQuery } from '../types/report.types';
-import { listAbsences, type Absence } from './absences';
+import { countWholeDays, listAbsences, type Absence } from './absences';
 import { countGapDays, getCoverage } from './coverage';
-import { tripsIn } from './trip-list';
+import { createCountFigure } from './figures';
+import { findOngoingTrip, tripsIn } from './trip-list';
 
 /** The contents of a trip export, shared by the preview and the files. */
 export interface TravelReport extends Coverage {
@@ -17,6 +17,10 @@ export interface TravelReport extends Coverage {
   trips: Trip[];
   /** Empty unless `query.layout` is `absences`. */
   absences: Absence[];
+  /** The whole days of `absences` inside the dates of `query`. */
+  wholeDaysAway: number;
+  /** Whether the record reaches the present, so that an absence with no return is still in progress. */
+  isUpToDate: boolean;
   totals: CountryTotal[];
 }
 
@@ -43,30 +47,32 @@ export function createTravelQuerySchema(today: Day): ObjectSchema<TravelQuery> {
 }
 
 export function buildTravelReport(ledger: Ledger, query: TravelQuery): TravelReport {
+  const absences = query.layout === 'absences' ? listAbsences(ledger, query, query.baseCountry) : [];
   return {
     ...getCoverage(ledger, query),
     query,
     today: ledger.today,
     trips: tripsIn(ledger, query),
-    absences: query.layout === 'absences' ? listAbsences(ledger, query, query.baseCountry) : [],
+    absences,
+    wholeDaysAway: countWholeDays(ledger, absences, query),
+    isUpToDate: findOngoingTrip(ledger) !== undefined,
     totals: countryTotals(ledger, query),
   };
 }
 
 export function getTravelFigures(report: TravelReport): Figure[] {
-  const { query, trips, absences, totals } = report;
-  const gapFigure = { label: 'Gap days', value: formatNumber(countGapDays(report)) };
+  const { query, trips, absences, wholeDaysAway, totals } = report;
+  const gapFigure = createCountFigure(countGapDays(report), 'Gap day', 'Gap days');
   if (query.layout === 'trips') {
     return [
-      { label: 'Trips', value: formatNumber(trips.length) },
-      { label: 'Countries', value: formatNumber(totals.length) },
+      createCountFigure(trips.length, 'Trip', 'Trips'),
+      createCountFigure(totals.length, 'Country', 'Countries'),
       gapFigure,
     ];
   }
-  const wholeDays = absences.reduce((sum, absence) => sum + absence.wholeDays, 0);
   return [
-    { label: 'Absences', value: formatNumber(absences.length) },
-    { label: 'Whole days away', value: formatNumber(wholeDays) },
+    createCountFigure(absences.length, 'Absence', 'Absences'),
+    createCountFigure(wholeDaysAway, 'Whole day away', 'Whole days away'),
     gapFigure,
   ];
 }

@@ -1,12 +1,12 @@
 import type { DayRecord, Ledger } from '@/features/days/types/day.types';
 import { isForeign, US_TERRITORIES } from '@/features/days/utils/foreign';
 import { isCounted, recordsIn } from '@/features/days/utils/ledger';
-import { latestTrip, type Trip } from '@/features/trips/utils/trips';
+import type { Trip } from '@/features/trips/utils/trips';
 import { countryName, type CountryCode } from '@/utils/countries';
 import { overlap, rangeLength, type DayRange } from '@/utils/day';
 import type { UsVisit, Visit } from '../types/filing.types';
 import type { UsWork } from '../types/tax.types';
-import { tripsIn } from './trip-list';
+import { findOngoingTrip, tripsIn } from './trip-list';
 
 export function isUsVisit(visit: Visit): visit is UsVisit {
   return visit.country !== null && (visit.country === 'US' || US_TERRITORIES.includes(visit.country));
@@ -36,6 +36,13 @@ function countInteriorDays(ledger: Ledger, range: DayRange, trip: Trip): number 
   ).length;
 }
 
+/** The ledger's first point shows where the user already was, whereas a manual stay states an arrival. */
+function hasArrivalDate({ days: [firstRecord] }: Ledger, { start, country }: Trip): boolean {
+  return (
+    start !== firstRecord?.day || country !== firstRecord.countries[0] || firstRecord.source === 'manual'
+  );
+}
+
 function matchesVisit(work: UsWork, country: CountryCode, { start, end }: DayRange): boolean {
   return work.country === country && work.start === start && work.end === end;
 }
@@ -47,6 +54,7 @@ function buildTransitVisit({ day }: DayRecord): Visit {
     start: day,
     end: day,
     clippedRange: { start: day, end: day },
+    hasArrivalDate: true,
     isOngoing: false,
     fullDays: 1,
     foreignDays: 1,
@@ -56,7 +64,7 @@ function buildTransitVisit({ day }: DayRecord): Visit {
 
 /** Returns the visits that overlap `range`, by start date. Their `foreignDays` sum to its counted days. */
 export function listVisits(ledger: Ledger, range: DayRange, usWork: readonly UsWork[]): Visit[] {
-  const lastTrip = latestTrip(ledger);
+  const ongoingTrip = findOngoingTrip(ledger);
   const tripVisits = tripsIn(ledger, range).map((trip): Visit => {
     const { id, country, start, end } = trip;
     const clippedRange = overlap(trip, range);
@@ -67,7 +75,8 @@ export function listVisits(ledger: Ledger, range: DayRange, usWork: readonly UsW
       start,
       end,
       clippedRange,
-      isOngoing: trip === lastTrip && end >= ledger.today - 1,
+      hasArrivalDate: hasArrivalDate(ledger, trip),
+      isOngoing: trip === ongoingTrip,
       fullDays: isForeign(country, 'US') ? foreignDays : countInteriorDays(ledger, clippedRange, trip),
       foreignDays,
       work: usWork.find((work) => matchesVisit(work, country, clippedRange)) ?? null,

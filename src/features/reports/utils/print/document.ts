@@ -12,19 +12,23 @@ interface DocumentContent {
 
 const CONTENT_HEIGHT = PAGE.height - PAGE.header - PAGE.footer;
 
-/** A block moves to the next page unless this many of its fragments fit on the current one. */
+/** The minimum number of a block's fragments on each side of a page break. */
 const MIN_FRAGMENTS = 3;
 
-/** Returns the fragments from `startIndex` on that fit in `maxHeight`, and always at least one. */
+/**
+ * Returns the fragments from `startIndex` on that fit in `maxHeight`, and always at least one.
+ * Leaves either none or at least `MIN_FRAGMENTS` for the next page.
+ */
 function takeFragments(fragments: Fragment[], startIndex: number, maxHeight: number): Fragment[] {
   let endIndex = startIndex;
   let height = 0;
   while (endIndex < fragments.length) {
     height += fragments[endIndex]?.height ?? 0;
-    if (height > maxHeight && endIndex > startIndex) break;
+    if (height > maxHeight) break;
     endIndex += 1;
   }
-  return fragments.slice(startIndex, endIndex);
+  if (endIndex < fragments.length) endIndex = Math.min(endIndex, fragments.length - MIN_FRAGMENTS);
+  return fragments.slice(startIndex, Math.max(endIndex, startIndex + 1));
 }
 
 function sumHeights(fragments: Fragment[]): number {
@@ -40,7 +44,9 @@ function paginateBlocks(blocks: readonly Block[]): string[] {
     const overhead = HEIGHTS.gap + (wrapper?.height ?? 0);
     let index = 0;
     while (index < fragments.length) {
-      const minHeight = overhead + sumHeights(fragments.slice(index, index + MIN_FRAGMENTS));
+      const canSplit = fragments.length - index >= 2 * MIN_FRAGMENTS;
+      const minHeight =
+        overhead + sumHeights(fragments.slice(index, canSplit ? index + MIN_FRAGMENTS : undefined));
       if (pageHtml !== '' && minHeight > freeHeight) {
         pages.push(pageHtml);
         pageHtml = '';

@@ -58,6 +58,7 @@ th{${getCellCss(HEADER_ROW)};text-align:left;vertical-align:bottom;background:${
 th:first-child{border-radius:6px 0 0 6px}
 th:last-child{border-radius:0 6px 6px 0}
 td{${getCellCss(ROW)};vertical-align:top;border-bottom:1px solid ${COLORS.border}}
+td.small{border:0}
 .dense td{${getCellCss(DENSE_ROW)}}
 .right{text-align:right}
 .flagged{display:flex;gap:7px}

@@ -2,7 +2,7 @@ import { LIGHT_COLORS as COLORS, type ColorName } from '@/theme/colors';
 import type { CountryCode } from '@/utils/countries';
 import { flagSvg } from '@/utils/flags';
 import { escapeHtml, type Block, type Fragment } from './blocks';
-import { CELL_PADDING, DENSE_ROW, HEADER_ROW, HEIGHTS, PAGE, ROW, type RowSize } from './styles';
+import { CELL_PADDING, DENSE_ROW, HEADER_ROW, HEIGHTS, PAGE, ROW, SMALL, type RowSize } from './styles';
 import { estimateLineCount } from './text-metrics';
 
 interface Column {
@@ -20,6 +20,8 @@ interface TableContent {
   columns: Column[];
   rows: Cell[][];
   isDense?: boolean;
+  /** Printed as the last row, so that a page break cannot separate it from the table. */
+  footnote?: string;
 }
 
 /** The width of a flag and its margin, in CSS pixels. */
@@ -51,8 +53,15 @@ function buildFlagRules(rows: Cell[][]): string[] {
   );
 }
 
+function renderFootnote(text: string, columnCount: number): Fragment {
+  return {
+    html: `<tr><td class="small" colspan="${columnCount}">${escapeHtml(text)}</td></tr>`,
+    height: estimateCellLines(text, SMALL.font, PAGE.width) * SMALL.line + 2 * ROW.padding,
+  };
+}
+
 /** Renders a table whose heading and header row repeat on each page. It is omitted if `rows` is empty. */
-export function renderTable({ heading, columns, rows, isDense }: TableContent): Block {
+export function renderTable({ heading, columns, rows, isDense, footnote }: TableContent): Block {
   const remainingWidth = columns.reduce((remainder, { width = 0 }) => remainder - width, PAGE.width);
 
   function renderRow(tag: 'th' | 'td', cells: readonly Cell[], { font, line, padding }: RowSize): Fragment {
@@ -69,8 +78,10 @@ export function renderTable({ heading, columns, rows, isDense }: TableContent): 
   const headerCells = columns.map(({ label }): Cell => ({ text: label, color: 'secondary' }));
   const header = renderRow('th', headerCells, HEADER_ROW);
   const columnTags = columns.map(({ width = remainingWidth }) => `<col style="width:${width}px">`).join('');
+  const fragments = rows.map((cells) => renderRow('td', cells, isDense ? DENSE_ROW : ROW));
+  if (footnote) fragments.push(renderFootnote(footnote, columns.length));
   return {
-    fragments: rows.map((cells) => renderRow('td', cells, isDense ? DENSE_ROW : ROW)),
+    fragments,
     cssRules: buildFlagRules(rows),
     wrapper: {
       height: HEIGHTS.heading + header.height,

@@ -8,8 +8,8 @@ import { buildDayList } from '../day-list';
 import {
   describeProjection,
   explainExclusion,
+  explainExtension,
   explainFiling,
-  EXTENSION_ADVICE,
   getFilingFigures,
   getTestResult,
   TEST_NAMES,
@@ -59,21 +59,19 @@ function explainPresenceTable(filing: PresenceFiling): string {
   return sentences.join(' ');
 }
 
-function renderPresenceTables(filing: PresenceFiling): Block[] {
+function renderPresenceTable(filing: PresenceFiling): Block {
   const labels = [...VISIT_TABLES.presence.columns, `Count toward ${REQUIRED_DAYS}`];
   const visitRows = filing.visits.map((visit): Cell[] => {
     const [name = '', ...cells] = formatVisitCells('presence', visit, DISPLAY_FORMAT);
     return [{ text: name, flag: visit.country }, ...cells, { text: String(visit.foreignDays) }];
   });
   const total: Cell = { text: String(filing.period.fullDays), color: 'accent' };
-  return [
-    renderTable({
-      heading: 'Line 18: travel during the period',
-      columns: labels.map((label, index) => ({ label, width: LINE_18_WIDTHS[index], alignRight: index > 2 })),
-      rows: [...visitRows, [{ text: 'Full foreign days' }, '', '', '', '', '', total]],
-    }),
-    renderCaption(explainPresenceTable(filing)),
-  ];
+  return renderTable({
+    heading: 'Line 18: travel during the period',
+    columns: labels.map((label, index) => ({ label, width: LINE_18_WIDTHS[index], alignRight: index > 2 })),
+    rows: [...visitRows, [{ text: 'Full foreign days' }, '', '', '', '', '', total]],
+    footnote: explainPresenceTable(filing),
+  });
 }
 
 function renderUsVisits({ visits, year }: ResidenceFiling): Block {
@@ -110,7 +108,7 @@ function renderResult(filing: Filing): Block {
   return renderNote(
     tone,
     label,
-    projection ? `${explanation} ${projection}. ${EXTENSION_ADVICE}` : explanation,
+    projection ? `${explanation} ${projection}. ${explainExtension(filing)}` : explanation,
   );
 }
 
@@ -132,11 +130,9 @@ export function renderSummaryHtml(filing: Filing): string {
         label,
         { text: value },
       ]),
+      footnote: `${explainExclusion(filing)} The form’s other lines are for you or your preparer. This is not tax advice.`,
     }),
-    renderCaption(
-      `${explainExclusion(filing)} The form’s other lines are for you or your preparer. This is not tax advice.`,
-    ),
-    ...(filing.test === 'presence' ? renderPresenceTables(filing) : renderResidenceTables(filing)),
+    ...(filing.test === 'presence' ? [renderPresenceTable(filing)] : renderResidenceTables(filing)),
     renderTable({
       heading: 'To check before filing',
       columns: [{ label: 'Dates', width: 190 }, { label: 'What to check' }],

@@ -48,7 +48,7 @@ function renderTrips({ trips }: TravelReport): Block[] {
   ];
 }
 
-function renderAbsences({ absences, query }: TravelReport): Block[] {
+function renderAbsences({ absences, query, isUpToDate }: TravelReport): Block[] {
   const baseName = countryInSentence(query.baseCountry);
   if (absences.length === 0) {
     const message = `The record shows no night away from ${baseName} in these dates.`;
@@ -57,7 +57,7 @@ function renderAbsences({ absences, query }: TravelReport): Block[] {
   const formatDate = (day: Day | null): string => (day === null ? 'Not recorded' : formatDay(day));
   return [
     renderCaption(
-      'Whole days leave out the days of leaving and returning, and include any with no record. A trip out and back on one date is not listed. An absence that runs past either end of these dates is shown whole.',
+      'Whole days leave out the days of leaving and returning, and include any with no record. A trip out and back on one date is not listed. An absence that runs past either end of these dates is shown whole, but the total above counts only these dates.',
     ),
     renderTable({
       heading: `Absences from ${baseName}`,
@@ -70,7 +70,7 @@ function renderAbsences({ absences, query }: TravelReport): Block[] {
       ],
       rows: absences.map((absence) => [
         formatDate(absence.departureDay),
-        formatDate(absence.returnDay),
+        absence.returnDay === null && isUpToDate ? 'Still away' : formatDate(absence.returnDay),
         { text: formatAbsenceCountries(absence) },
         absence.gapDays > 0 ? { text: formatNumber(absence.gapDays), color: 'warning' } : '0',
         formatNumber(absence.wholeDays),
