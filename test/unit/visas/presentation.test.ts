@@ -1,5 +1,5 @@
 import { buildChartData } from '@/features/visas/utils/chart-data';
-import { buildLinePath, createScale } from '@/features/visas/utils/chart-layout';
+import { buildLinePath, createScale, listMonthTicks } from '@/features/visas/utils/chart-layout';
 import { describeOverstay, explainDeadline, summarizeStatus } from '@/features/visas/utils/describe-status';
 import { ruleStatus } from '@/features/visas/utils/rule-status';
 import { createLedger, createPresetRule, createRange } from '../../support/visa-fixtures';
@@ -77,6 +77,18 @@ describe('the chart', () => {
     expect(
       buildData({ ...schengen, exemptions: [createRange('2025-01-01', '2099-12-31')] }).untilDeadline,
     ).toEqual([]);
+  });
+
+  test('labels a one-year axis with months only', () => {
+    const range = createRange('2026-10-04', '2027-09-26');
+    const scale = createScale({ left: 0, top: 0, width: 290, height: 120 }, range, 90);
+    expect(listMonthTicks(scale, range).map(({ label }) => label)).toEqual([
+      'Nov',
+      'Jan',
+      'Mar',
+      'May',
+      'Jul',
+    ]);
   });
 
   test('draws only the corners of a line', () => {

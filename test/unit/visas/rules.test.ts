@@ -98,6 +98,14 @@ describe('the preset offer', () => {
     expect(getOfferedIds('JP', { rules: [createPresetRule('japan', { active: false })] })).toEqual([]);
   });
 
+  test('includes the visa limit when only a tax rule covers the country', () => {
+    expect(getOfferedIds('ES', { rules: [createPresetRule('spain-tax')] })).toEqual(['schengen']);
+  });
+
+  test('is skipped where a custom rule exists', () => {
+    expect(getOfferedIds('JP', { rules: [{ ...BLANK_RULE, countryCodes: ['JP'] }] })).toEqual([]);
+  });
+
   test('is skipped for a zone that contains the home country', () => {
     expect(getOfferedIds('FR', { home: 'DE' })).toEqual([]);
   });

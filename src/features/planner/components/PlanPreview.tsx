@@ -13,8 +13,9 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
-import { isForeign } from '@/features/days/utils/foreign';
+import { EarlierStayRow } from '@/features/visas/components/EarlierStayRow';
 import { useRules } from '@/features/visas/hooks/use-visas';
+import { isWindowIncomplete } from '@/features/visas/utils/counted-trips';
 import { TONES } from '@/theme/colors';
 import type { DayRange } from '@/utils/day';
 import type { PlanReview } from '../types/check.types';
@@ -22,6 +23,7 @@ import type { PlannedTrip } from '../types/plan.types';
 import { describeEarlierDeadline, describeRuleCheck, VERDICT_TONES } from '../utils/describe-check';
 import { describePlanImpact } from '../utils/describe-impact';
 import { describeLongestVersion, listDateOptions, type DateOption } from '../utils/describe-suggestions';
+import { findMissingRule } from '../utils/missing-rule';
 import { getRuleVerdict } from '../utils/plan-check';
 import { reviewPlan } from '../utils/plan-review';
 import { createSchedules } from '../utils/schedule';
@@ -76,6 +78,11 @@ export function PlanPreview({ plan, otherPlans, onChangeDates }: Props): ReactNo
   const review = reviewPlan(createSchedules(ledger, rules, [...otherPlans, plan]), plan);
   const { verdict, earlierDeadline } = review;
   const options = listDateOptions(review, ledger.today);
+  const missingRule = findMissingRule(ledger, rules, review);
+  const firstCheckedDay = Math.max(plan.start, ledger.today);
+  const isRecordIncomplete = review.ruleChecks.some(({ rule }) =>
+    isWindowIncomplete(ledger, rule, firstCheckedDay),
+  );
   return (
     <>
       {earlierDeadline && (
@@ -85,10 +92,8 @@ export function PlanPreview({ plan, otherPlans, onChangeDates }: Props): ReactNo
           message={describeEarlierDeadline(earlierDeadline)}
         />
       )}
+      {missingRule && <MissingRuleBanner {...missingRule} />}
       {verdict !== 'no-rule' && <RuleChecksCard review={review} />}
-      {verdict === 'no-rule' && isForeign(plan.country, ledger.home) && (
-        <MissingRuleBanner country={plan.country} />
-      )}
       {options.length > 0 && (
         <RowGroup>
           {options.map((option) => (
@@ -100,6 +105,11 @@ export function PlanPreview({ plan, otherPlans, onChangeDates }: Props): ReactNo
               onPress={() => onChangeDates(option)}
             />
           ))}
+        </RowGroup>
+      )}
+      {isRecordIncomplete && (
+        <RowGroup>
+          <EarlierStayRow />
         </RowGroup>
       )}
       <PresenceImpactCard impact={describePlanImpact(ledger, plan, otherPlans)} />

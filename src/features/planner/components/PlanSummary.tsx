@@ -20,7 +20,7 @@ export function PlanSummary({ review }: { review: PlanReview }): ReactNode {
     <Stack gap={6}>
       <Inline>
         <Flag code={plan.country} size={40} />
-        <Stack gap={0} grow>
+        <Stack gap={2} grow>
           <Inline gap={4} spread wrap>
             <Text variant="label" style={styles.title}>
               {countryName(plan.country)}

@@ -1,6 +1,7 @@
 import type { RuleStatus } from '@/features/visas/types/status.types';
 import { areaInSentence } from '@/features/visas/utils/area';
 import { unitOf } from '@/features/visas/utils/describe-rule';
+import { isTaxRule } from '@/features/visas/utils/preset-matching';
 import type { Tone } from '@/theme/colors';
 import { countryInSentence } from '@/utils/countries';
 import type { Day } from '@/utils/day';
@@ -37,7 +38,7 @@ export function describeVerdict({ verdict, ruleChecks }: PlanCheck, today: Day):
     case 'uncertain':
       return 'May not fit';
     case 'fits':
-      return 'Fits';
+      return ruleChecks.every(({ rule }) => isTaxRule(rule)) ? 'Fits tax limit' : 'Fits';
     case 'no-rule':
       return 'No rule';
   }

@@ -3,6 +3,7 @@ import type { PlannedTrip } from '../types/plan.types';
 import {
   findLatestDeparture,
   getDefaultDeparture,
+  getLookbackStart,
   isPlanInArea,
   isWithinLimit,
   listDependentPlans,
@@ -27,7 +28,7 @@ function listAffectedPlans(schedule: Schedule, plan: PlannedTrip): PlannedTrip[]
 function dependsOnCurrentStay(schedule: Schedule, plan: PlannedTrip): boolean {
   const { today } = schedule.status;
   const defaultDeparture = getDefaultDeparture(schedule);
-  if (defaultDeparture === today) return false;
+  if (defaultDeparture === today || getLookbackStart(schedule, plan) > defaultDeparture) return false;
   const ifStaying = measurePlan(schedule, plan, defaultDeparture);
   const ifLeaving = measurePlan(schedule, plan, today);
   return ifStaying.peak !== ifLeaving.peak || ifStaying.firstDayOver !== ifLeaving.firstDayOver;

@@ -36,7 +36,7 @@ export function listLaterPlans({ plans }: Schedule, plan: PlannedTrip): PlannedT
 }
 
 /** Returns a lower bound for the days that can count during `plan`, which limits the cost of projecting it. */
-function getLookbackStart(schedule: Schedule, plan: PlannedTrip): Day {
+export function getLookbackStart(schedule: Schedule, plan: PlannedTrip): Day {
   const { plans, status } = schedule;
   if (status.rule.kind !== 'visit') return calendarCutoff(status.rule)(plan.start);
   let visitStart = plan.start;

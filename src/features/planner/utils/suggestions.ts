@@ -6,6 +6,7 @@ import { checkPlan } from './plan-check';
 import { findOverlappingPlan, HORIZON_DAYS, listUpcomingPlans, replacePlan } from './plans';
 import {
   findCommonDeparture,
+  getLookbackStart,
   isPlanInArea,
   isWithinLimit,
   listDependentPlans,
@@ -30,11 +31,14 @@ function findLatestEndForRule({ schedule, departure }: Constraint, plan: Planned
   const protectedPlans = listDependentPlans(schedule, plan, maxEnd).filter((later) =>
     isWithinLimit(omitPlan(schedule, plan), later, today),
   );
-  return findLastDay({ start: minEnd, end: maxEnd }, (end) => {
+  const fitsThrough = (end: Day): boolean => {
     const candidate = { ...plan, end };
     const candidateSchedule = { ...schedule, plans: replacePlan(schedule.plans, candidate) };
     return [candidate, ...protectedPlans].every((trip) => isWithinLimit(candidateSchedule, trip, departure));
-  });
+  };
+  // Most trips can last until the next one, which a single check confirms.
+  if (maxEnd >= minEnd && fitsThrough(maxEnd)) return maxEnd;
+  return findLastDay({ start: minEnd, end: maxEnd - 1 }, fitsThrough);
 }
 
 function findLatestEnd(constraints: readonly Constraint[], plan: PlannedTrip): Day | null {
@@ -91,7 +95,10 @@ export function suggestAlternatives(
       return { schedule, departure: Math.min(departure, Math.max(plan.start, schedule.status.today)) };
     });
   const latestEnd = findLatestEnd(constraints, plan);
-  const canLeaveEarlier = constraints.some(({ schedule, departure }) => departure > schedule.status.today);
+  const canLeaveEarlier = constraints.some(
+    ({ schedule, departure }) =>
+      departure > schedule.status.today && getLookbackStart(schedule, plan) <= departure,
+  );
   const leavingToday = constraints.map(({ schedule }) => ({ schedule, departure: schedule.status.today }));
   return {
     latestEnd,

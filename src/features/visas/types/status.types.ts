@@ -40,6 +40,8 @@ export interface RuleStatus {
   daysLeft: number;
   /** `lastSafeDay` if every unknown day was spent in the area. */
   worstCaseDay: Day | null;
+  /** The first date with a day to use. Set only outside the area, while `lastSafeDay` is null. */
+  earliestReturnDay: Day | null;
   /** Only the coming midnight is over the limit, so leaving today still keeps within it. */
   overAtMidnight: boolean;
   urgency: Urgency;

@@ -51,19 +51,20 @@ export function listCountTicks({ getY }: ChartScale, limit: number): number[] {
   return [...new Set(ticks)];
 }
 
-/** Returns mid-month ticks. When months are skipped, January is labelled with its year. */
+/** Returns mid-month ticks. On a range of over two years, January is labelled with its year. */
 export function listMonthTicks({ getX }: ChartScale, range: DayRange): { day: Day; label: string }[] {
   const monthWidth = getX(DAYS_PER_MONTH) - getX(0);
   const step =
     MONTH_STEPS.find((months) => months * monthWidth >= MIN_TICK_SPACING * (months === 1 ? 1 : 1.3)) ??
     MAX_MONTH_STEP;
+  const showsYears = range.end - range.start > 2 * 365;
   const ticks = [];
   for (let start = monthOf(range.start).start; start <= range.end; start = monthOf(start, 1).start) {
     const { year, month } = partsOf(start);
     const day = start + 14;
     const isInPlot = day >= range.start && getX(day) + MIN_TICK_SPACING / 2 <= getX(range.end);
     if (!isInPlot || (year * 12 + month - 1) % step !== 0) continue;
-    ticks.push({ day, label: month === 1 && step > 1 ? String(year) : monthName(month).slice(0, 3) });
+    ticks.push({ day, label: month === 1 && showsYears ? String(year) : monthName(month).slice(0, 3) });
   }
   return ticks;
 }

@@ -38,9 +38,9 @@ export function listCountedTrips(ledger: Ledger, rule: RuleFields): CountedTrip[
   return trips.reverse();
 }
 
-/** Whether travel before the ledger's first day could add to today's count. */
-export function isWindowIncomplete(ledger: Ledger, rule: RuleFields): boolean {
-  const window = windowOn(ledger, rule, ledger.today);
+/** Whether travel before the ledger's first day could add to the count on `day`, which must not be past. */
+export function isWindowIncomplete(ledger: Ledger, rule: RuleFields, day = ledger.today): boolean {
+  const window = windowOn(ledger, rule, day);
   if (rule.kind !== 'visit') return nextCountable(rule, window.start) < ledger.firstDay;
   const previousDay = ledger.firstDay - 1;
   return (

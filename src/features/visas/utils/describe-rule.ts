@@ -1,3 +1,4 @@
+import type { Tone } from '@/theme/colors';
 import { formatDay, formatNumber, monthName, plural } from '@/utils/format';
 import type { RuleFields } from '../types/rule.types';
 import type { RuleStatus, Urgency } from '../types/status.types';
@@ -8,6 +9,11 @@ export const URGENCY_TONES = {
   'last-day': 'danger',
   over: 'danger',
 } as const satisfies Record<Urgency, string>;
+
+/** Returns the neutral tone while no deadline is running. */
+export function getStatusTone({ urgency, inArea, exempt }: RuleStatus): Tone {
+  return urgency === 'fine' && (!inArea || exempt) ? 'neutral' : URGENCY_TONES[urgency];
+}
 
 /** What a rule counts. */
 export function unitOf({ counting }: Pick<RuleFields, 'counting'>): 'day' | 'night' {

@@ -15,6 +15,11 @@ export function getUsedLabel(rule: RuleFields): string {
   return rule.counting === 'midnight' ? 'Nights used' : 'Days used';
 }
 
+function appendReturnDay(text: string, { earliestReturnDay, today }: RuleStatus): string {
+  if (earliestReturnDay === null) return text;
+  return `${text} Your next available day is ${formatDay(earliestReturnDay, today)}.`;
+}
+
 export function summarizeStatus(status: RuleStatus): StatusSummary {
   const { rule, today, lastSafeDay, used, overBy } = status;
   const unit = unitOf(rule);
@@ -24,11 +29,19 @@ export function summarizeStatus(status: RuleStatus): StatusSummary {
     return {
       caption: 'Over the limit',
       headline: `${plural(overBy, unit)} over`,
-      detail: `${plural(used, unit)} used. The limit is ${formatNumber(rule.maxDays)}.`,
+      detail: appendReturnDay(
+        `${plural(used, unit)} used. The limit is ${formatNumber(rule.maxDays)}.`,
+        status,
+      ),
     };
   }
-  if (lastSafeDay === null)
-    return { caption: 'If you enter today', headline: `No ${unit}s left`, detail: deadline };
+  if (lastSafeDay === null) {
+    return {
+      caption: 'If you enter today',
+      headline: `No ${unit}s left`,
+      detail: appendReturnDay(deadline, status),
+    };
+  }
   if (status.inArea) {
     const headline = lastSafeDay === today ? 'Today' : formatWeekday(lastSafeDay, today);
     return { caption: 'Last safe day', headline, detail: deadline };

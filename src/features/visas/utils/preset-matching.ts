@@ -1,16 +1,10 @@
 import type { Ledger } from '@/features/days/types/day.types';
-import { recordOn } from '@/features/days/utils/ledger';
 import { tripsOf } from '@/features/trips/utils/trips';
 import type { CountryCode } from '@/utils/countries';
 import { findPreset, PRESETS } from '../constants/presets';
 import type { Preset, RuleFields } from '../types/rule.types';
 import { areaTest, type Area } from './area';
-
-/** Returns today's recorded or presumed country, or null if it is unknown. */
-export function getCurrentCountry(ledger: Ledger): CountryCode | null {
-  const record = recordOn(ledger, ledger.today);
-  return record?.primaryCountry ?? record?.presumedIn?.[0] ?? null;
-}
+import { getCurrentCountry } from './projection';
 
 /** Returns the preset that `rule` was created from, unless the rule no longer covers that preset's area. */
 export function findSourcePreset(rule: Area & Pick<RuleFields, 'presetId'>): Preset | undefined {
@@ -19,22 +13,29 @@ export function findSourcePreset(rule: Area & Pick<RuleFields, 'presetId'>): Pre
   return preset.fields.countryCodes.every((code) => rule.countryCodes.includes(code)) ? preset : undefined;
 }
 
+/** Whether `rule` counts tax residence, and so says nothing about how long a visitor may stay. */
+export function isTaxRule(rule: RuleFields): boolean {
+  return findSourcePreset(rule)?.purpose === 'tax';
+}
+
 /**
- * Returns the stay presets that cover `country`, or its tax presets if there are none. Returns none if one
- * of `rules` covers it. Presets that cover the home country are excluded.
+ * Returns the stay presets that cover `country`, or its tax presets if there are none, except those that have
+ * a rule. A custom rule for `country` replaces all of them. Presets that cover the home country are excluded.
  */
 export function findMissingPresets(
   { home, today }: Ledger,
   rules: readonly RuleFields[],
   country: CountryCode | null,
 ): Preset[] {
-  if (rules.some((rule) => areaTest(rule)(country, today))) return [];
+  const coveringRules = rules.filter((rule) => areaTest(rule)(country, today));
+  if (coveringRules.some((rule) => !findSourcePreset(rule))) return [];
   const presets = PRESETS.filter(({ fields }) => {
     const isInArea = areaTest(fields);
     return isInArea(country, today) && !isInArea(home, today);
   });
   const stayPresets = presets.filter((preset) => preset.purpose === 'stay');
-  return stayPresets.length > 0 ? stayPresets : presets;
+  const candidates = stayPresets.length > 0 ? stayPresets : presets;
+  return candidates.filter((preset) => !coveringRules.some((rule) => findSourcePreset(rule) === preset));
 }
 
 /** Returns the current country's missing presets, except those in `offeredIds`. */

@@ -4,7 +4,6 @@ import type { CountryCode } from '@/utils/countries';
 import type { Day, DayRange } from '@/utils/day';
 import type { Itinerary, RuleStatus, Whereabouts } from '../types/status.types';
 import { areaTest, type Area } from './area';
-import { getCurrentCountry } from './preset-matching';
 
 /** A hypothetical stay. It is never written to the ledger. */
 export interface ProjectedStay extends DayRange {
@@ -14,6 +13,12 @@ export interface ProjectedStay extends DayRange {
 /** A user-assigned ISO 3166 code, so no area contains it. */
 const OUTSIDE: CountryCode = 'ZZ';
 const OUTSIDE_ONLY = [OUTSIDE];
+
+/** Returns today's recorded or presumed country, or null if it is unknown. */
+export function getCurrentCountry(ledger: Ledger): CountryCode | null {
+  const record = recordOn(ledger, ledger.today);
+  return record?.primaryCountry ?? record?.presumedIn?.[0] ?? null;
+}
 
 /** Returns the current stay extended through `departure`, or no stay if the user is outside the rule's area. */
 export function projectCurrentStay(ledger: Ledger, status: RuleStatus, departure: Day): ProjectedStay[] {

@@ -5,7 +5,7 @@ import { memoize } from '@/utils/memoize';
 import type { VisaRule } from '../types/rule.types';
 import type { RuleStatus, Urgency } from '../types/status.types';
 import { areaTest } from './area';
-import { firstDayOverFrom, spentBy } from './stay-limit';
+import { findEarliestEntry, firstDayOverFrom, spentBy } from './stay-limit';
 import { standingOf, usageIn } from './usage';
 import { nextCountable, windowOn } from './window';
 
@@ -35,6 +35,8 @@ export function ruleStatus(ledger: Ledger, rule: VisaRule): RuleStatus {
   const dayBefore = (over: Day): Day | null => (over > today ? over - 1 : null);
   const firstDayOver = overFrom(false);
   const daysLeft = Math.max(0, firstDayOver - 1 - today);
+  // A per-visit limit resets on leaving, so it has no waiting period.
+  const mustWait = !inArea && firstDayOver === today && rule.kind !== 'visit';
 
   return {
     rule,
@@ -51,6 +53,7 @@ export function ruleStatus(ledger: Ledger, rule: VisaRule): RuleStatus {
     firstDayOver,
     daysLeft,
     worstCaseDay: dayBefore(usage.unknown.length > 0 ? overFrom(true) : firstDayOver),
+    earliestReturnDay: mustWait ? findEarliestEntry(ledger, rule, today + 1, 1) : null,
     overAtMidnight: isOver && inArea && rule.counting === 'midnight' && wasWithinYesterday(ledger, rule),
     urgency: urgencyOf(isOver, inArea, daysLeft),
   };

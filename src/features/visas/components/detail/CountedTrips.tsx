@@ -4,11 +4,12 @@ import { Button, Flag, GapTile, IconTile, Row, RowGroup, Section } from '@/compo
 import { useLedger } from '@/features/days/hooks/use-ledger';
 import { countryName } from '@/utils/countries';
 import { rangeLength, toIso } from '@/utils/day';
-import { formatDay, formatRange, plural } from '@/utils/format';
+import { formatRange, plural } from '@/utils/format';
 import type { RuleKind } from '../../types/rule.types';
 import type { RuleStatus } from '../../types/status.types';
 import { isWindowIncomplete, listCountedTrips } from '../../utils/counted-trips';
 import { unitOf } from '../../utils/describe-rule';
+import { EarlierStayRow } from '../EarlierStayRow';
 
 const COLLAPSED_ROW_COUNT = 6;
 
@@ -62,18 +63,7 @@ export function CountedTrips({ status: { rule, used, today } }: { status: RuleSt
             onPress={() => setExpanded(true)}
           />
         )}
-        {isWindowIncomplete(ledger, rule) && (
-          <Row
-            leading={<IconTile name="add" size={34} />}
-            title="Add an earlier stay"
-            detail={
-              ledger.days.length > 0
-                ? `Your record starts on ${formatDay(ledger.firstDay, today)}. Days there before that count too.`
-                : 'Nothing is recorded yet. Days you’ve already spent there count too.'
-            }
-            onPress={() => navigation.navigate('AddStay')}
-          />
-        )}
+        {isWindowIncomplete(ledger, rule) && <EarlierStayRow />}
       </RowGroup>
     </Section>
   );

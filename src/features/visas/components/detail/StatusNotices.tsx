@@ -12,7 +12,7 @@ export function StatusNotices({ status }: { status: RuleStatus }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const visas = useVisasService();
-  const { rule, urgency, overAtMidnight, presumedDays } = status;
+  const { rule, urgency, inArea, overAtMidnight, presumedDays } = status;
   const unknownDays = describeUnknown(status);
   const activate = useAction(() => visas.save({ ...rule, active: true }, rule.id));
   return (
@@ -35,7 +35,7 @@ export function StatusNotices({ status }: { status: RuleStatus }): ReactNode {
         <Banner tone="danger" {...describeOverstay(status)}>
           {presumedDays > 0 && (
             <Button
-              label="Left already? Add a stay"
+              label={inArea ? 'Left already? Add a stay' : 'Left sooner? Add a stay'}
               variant="secondary"
               onPress={() => navigation.navigate('AddStay')}
             />
