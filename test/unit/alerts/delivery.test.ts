@@ -147,3 +147,12 @@ test('a reminder missed today without permission is sent once permission is gran
   await app.resume();
   expect(getShownTitles(app)).toEqual([FIRST_REMINDER]);
 });
+
+test('alerts delivered under a clock that was set ahead are scheduled again once it is corrected', async () => {
+  const app = await openPaidApp(DAY_85);
+  advanceClock(app, '2027-02-07T23:00Z');
+  await app.resume();
+  advanceClock(app, '2027-01-07T23:30Z');
+  await app.resume();
+  expect(getPendingAlerts(app)).toHaveLength(4);
+});

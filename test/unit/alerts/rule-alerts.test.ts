@@ -163,3 +163,28 @@ test('changing the lead days and the hour reschedules the reminders', async () =
     ['2027-01-13T18:00', 'Schengen Area: over the limit'],
   ]);
 });
+
+test('unknown days that could end the stay before the first reminder get their own alert', async () => {
+  // Day 90 from January 1 is March 31. The 20 gap days of December 12 to 31 would move it to March 11.
+  const stays = [
+    { country: 'GB', start: '2026-12-01', end: '2026-12-11' },
+    { country: 'DE', start: '2027-01-01', end: '2027-01-07' },
+  ];
+  const app = await openPaidApp({ stays, rules: SCHENGEN });
+  expect(findPending(app, 'Schengen Area: maybe only 3 days left')).toMatchObject({
+    at: Date.parse('2027-03-08T09:00Z'),
+    body: 'You have 20 unknown days. If you spent them in the Schengen Area, your last safe day is Mar 11.',
+  });
+});
+
+test('the entry alert of a tax rule does not read as permission to stay', async () => {
+  // Night 184 from January 8 is July 10.
+  const app = await openPaidApp({ ...IN_LONDON, rules: [{ preset: 'portugal-tax' }] });
+  await captureFix(app, '2027-01-08T12:00Z', 'Lisbon');
+  expect(app.services.notifier.shown).toMatchObject([
+    {
+      title: 'Portugal tax residence: within the limit until Jul 9',
+      body: '1 of 183 nights used. Your visa has its own limit.',
+    },
+  ]);
+});

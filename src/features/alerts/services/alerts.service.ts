@@ -9,6 +9,7 @@ import type { Notice, NotificationPermission } from '@/services/notifier/notifie
 import type { Services } from '@/services/services.types';
 import { coalesce } from '@/utils/queue';
 import type { Alert, AlertLog, ScheduledAlert } from '../types/alert.types';
+import { planLapseAlerts } from '../utils/lapse-alerts';
 import { planHomeDayAlerts, planQualifiedAlerts } from '../utils/presence-alerts';
 import { planRuleAlerts } from '../utils/rule-alerts';
 import { getSentDays, scheduleAlerts } from '../utils/schedule-alerts';
@@ -52,13 +53,17 @@ export async function createAlerts(
 
   function planAlerts(permission: NotificationPermission): Alert[] {
     const { alertsOn, alertLeadDays } = settings.store.getState();
-    if (!alertsOn || permission !== 'granted' || !isPaid(subscriptions.current().standing)) return [];
+    if (!alertsOn || permission !== 'granted') return [];
+    const subscription = subscriptions.current();
+    const lapseAlerts = planLapseAlerts(subscription, clock);
+    if (!isPaid(subscription.standing)) return lapseAlerts;
     const ledger = journal.store.getState();
     const statuses = activeStatuses(ledger, visas.store.getState().rules);
     return [
       ...statuses.flatMap((status) => planRuleAlerts(ledger, status, alertLeadDays)),
       ...planHomeDayAlerts(ledger),
       ...planQualifiedAlerts(ledger),
+      ...lapseAlerts,
     ];
   }
 

@@ -5,12 +5,16 @@ import type { VisaRule } from '@/features/visas/types/rule.types';
 import type { RuleStatus } from '@/features/visas/types/status.types';
 import { areaInSentence, areaTest } from '@/features/visas/utils/area';
 import { describeDeadline, describeUnknown, describeUse } from '@/features/visas/utils/describe-rule';
+import { describeWorstCase } from '@/features/visas/utils/describe-status';
+import { isTaxRule } from '@/features/visas/utils/preset-matching';
 import { ruleStatus } from '@/features/visas/utils/rule-status';
 import { dailyCounts } from '@/features/visas/utils/usage';
 import { windowOn } from '@/features/visas/utils/window';
 import type { Day } from '@/utils/day';
 import { formatDay, formatNumber, plural } from '@/utils/format';
 import type { Alert } from '../types/alert.types';
+
+const WORST_CASE_LEAD_DAYS = 3;
 
 /** Returns the first recorded date of the current visit to the area of `rule`. */
 function findEntryDay(ledger: Ledger, rule: VisaRule): Day {
@@ -40,14 +44,16 @@ function appendUnknownDays(body: string, status: RuleStatus, dueDay: Day): strin
 
 function createEntryAlert(status: RuleStatus, lastSafeDay: Day, entryDay: Day): Alert {
   const { rule, today } = status;
+  const allowance = isTaxRule(rule) ? 'within the limit' : 'you can stay';
+  const caveat = isTaxRule(rule) ? ' Your visa has its own limit.' : '';
   const headline =
     lastSafeDay === today
       ? 'today is your last safe day'
-      : `you can stay until ${formatDay(lastSafeDay, today)}`;
+      : `${allowance} until ${formatDay(lastSafeDay, today)}`;
   return {
     id: `entry:${rule.id}`,
     title: `${rule.name}: ${headline}`,
-    body: appendUnknownDays(`${describeUse(status)}.`, status, today),
+    body: appendUnknownDays(`${describeUse(status)}.`, status, today) + caveat,
     path: getRulePath(rule.id),
     dueDay: today,
     eventStartDay: entryDay,
@@ -68,6 +74,29 @@ function createDeadlineAlert(status: RuleStatus, lastSafeDay: Day, leadDays: num
     eventStartDay: dueDay,
     isImmediate: false,
   };
+}
+
+/** Warns ahead of `worstCaseDay` if unknown days move it so far that every reminder would come too late. */
+function planWorstCaseAlerts(
+  status: RuleStatus,
+  lastSafeDay: Day,
+  alertLeadDays: readonly number[],
+): Alert[] {
+  const { rule, worstCaseDay } = status;
+  if (worstCaseDay === null || worstCaseDay === lastSafeDay || alertLeadDays.length === 0) return [];
+  if (alertLeadDays.some((leadDays) => lastSafeDay - leadDays < worstCaseDay)) return [];
+  const dueDay = worstCaseDay - WORST_CASE_LEAD_DAYS;
+  return [
+    {
+      id: `worst-case:${rule.id}`,
+      title: `${rule.name}: maybe only ${plural(WORST_CASE_LEAD_DAYS, 'day')} left`,
+      body: `You have ${describeUnknown(status)}. ${describeWorstCase({ ...status, today: dueDay })}`,
+      path: getRulePath(rule.id),
+      dueDay,
+      eventStartDay: dueDay,
+      isImmediate: false,
+    },
+  ];
 }
 
 /** The wording is conditional because the user may have left without the app recording it. */
@@ -117,11 +146,13 @@ export function planRuleAlerts(
   const hasEntryAlert = entryDay >= today - 1 && entryDay > ledger.firstDay && !status.exempt;
   // The entry alert already states the deadline, so it replaces a reminder due on the same date.
   const firstReminderDay = hasEntryAlert ? entryDay + 1 : today;
+  const reminders = [
+    ...planWorstCaseAlerts(status, lastSafeDay, alertLeadDays),
+    ...[...new Set(alertLeadDays)].map((leadDays) => createDeadlineAlert(status, lastSafeDay, leadDays)),
+  ];
   return [
     ...(hasEntryAlert ? [createEntryAlert(status, lastSafeDay, entryDay)] : []),
-    ...[...new Set(alertLeadDays)]
-      .filter((leadDays) => lastSafeDay - leadDays >= firstReminderDay)
-      .map((leadDays) => createDeadlineAlert(status, lastSafeDay, leadDays)),
+    ...reminders.filter(({ dueDay }) => dueDay >= firstReminderDay),
     createProjectedOverstayAlert(status),
   ];
 }

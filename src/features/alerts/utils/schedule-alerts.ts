@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, type Day } from '@/utils/day';
+import { DAY_MS, dayAt, HOUR_MS, MINUTE_MS, type Day } from '@/utils/day';
 import type { Alert, AlertLog, ScheduledAlert } from '../types/alert.types';
 
 /** iOS keeps 64 pending notifications per app. The remainder is reserved for other features. */
@@ -30,7 +30,10 @@ function getDeliveryTime(day: Day, { alertHour, getOffset }: Timing): number {
 /** Returns `log.sentDays` plus the pending alerts whose delivery time is not after `now`. */
 export function getSentDays(log: AlertLog, now: number): AlertLog['sentDays'] {
   const delivered = log.pending.filter(({ at }) => at <= now);
-  return { ...log.sentDays, ...Object.fromEntries(delivered.map(({ id, dueDay }) => [id, dueDay])) };
+  // A date later than in any time zone was logged under a wrong clock, and would suppress the real alert.
+  const latestLocalDay = dayAt(now, 0) + 1;
+  const logged = Object.entries(log.sentDays).filter(([, sentDay]) => sentDay <= latestLocalDay);
+  return Object.fromEntries([...logged, ...delivered.map(({ id, dueDay }) => [id, dueDay] as const)]);
 }
 
 /** Drops the alerts already sent and splits the rest by delivery time. An overdue alert is sent immediately. */

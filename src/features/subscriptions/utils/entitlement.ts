@@ -1,5 +1,6 @@
 import type { Entitlement } from '@/services/billing/billing.types';
-import { DAY_MS } from '@/utils/day';
+import type { Clock } from '@/services/clock/clock.types';
+import { DAY_MS, dayAt, type Day } from '@/utils/day';
 
 /** How long a plan holds past its expiry while the store cannot say whether it was renewed. */
 const GRACE_MS = 7 * DAY_MS;
@@ -11,6 +12,11 @@ export type Standing = 'free' | 'active' | 'unconfirmed' | 'expired';
 export function paidUntil({ tier, expiresAt }: Entitlement): number {
   if (tier === 'free') return -Infinity;
   return expiresAt === null ? Infinity : Date.parse(expiresAt) + GRACE_MS;
+}
+
+/** Returns the local date of `paidUntil`. */
+export function getLastPaidDay(entitlement: Entitlement, clock: Clock): Day {
+  return dayAt(paidUntil(entitlement), clock.readZone()(clock.now()));
 }
 
 export function standingAt(entitlement: Entitlement, now: number): Standing {

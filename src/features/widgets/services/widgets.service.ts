@@ -1,10 +1,9 @@
 import type { Core } from '@/features/days/types/core.types';
 import type { SubscriptionsService } from '@/features/subscriptions/services/subscriptions.service';
-import { isPaid, paidUntil } from '@/features/subscriptions/utils/entitlement';
+import { getLastPaidDay, isPaid } from '@/features/subscriptions/utils/entitlement';
 import type { VisasService } from '@/features/visas/services/visas.service';
 import type { Services } from '@/services/services.types';
 import type { WidgetSnapshot } from '@/services/widgets/widgets.types';
-import { dayAt } from '@/utils/day';
 import { buildSnapshot, LOCKED_SNAPSHOT } from '../utils/snapshot';
 
 interface WidgetsService {
@@ -21,7 +20,7 @@ export function createWidgets(
   function getSnapshot(): WidgetSnapshot {
     const { entitlement, standing } = subscriptions.current();
     if (!isPaid(standing)) return LOCKED_SNAPSHOT;
-    const lastPaidDay = dayAt(paidUntil(entitlement), clock.readZone()(clock.now()));
+    const lastPaidDay = getLastPaidDay(entitlement, clock);
     return buildSnapshot(journal.store.getState(), visas.store.getState().rules, lastPaidDay);
   }
 
