@@ -120,6 +120,21 @@ test('the visa pane has no deadline outside the area', async () => {
   expect(getEntries(app)[0].visa).toMatchObject({ detail: 'No stay in progress', date: null });
 });
 
+test('with no days left outside the area, the visa pane is neutral and gives the next available day', async () => {
+  // October 1 leaves the 180-day window on March 30.
+  const stays = [
+    { country: 'DE', start: '2026-10-01', end: '2026-12-29' },
+    { country: 'GB', start: '2026-12-29', end: '2027-01-07' },
+  ];
+  const [entry] = getEntries(await openPaidApp({ stays, rules: SCHENGEN }));
+  expect(entry.visa).toMatchObject({
+    headline: 'No days left',
+    tone: 'neutral',
+    detail: 'Wait until',
+    date: 'Mar 30',
+  });
+});
+
 test('the visa pane reports unknown days with the count', async () => {
   const app = await openPaidApp({
     stays: [{ country: 'DE', start: '2027-01-01', end: '2027-01-05' }],

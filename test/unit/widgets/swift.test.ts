@@ -113,3 +113,16 @@ test.each(['HomeScreenView.swift', 'LockScreenView.swift'])(
     expect(readSource(fileName)).toContain('.privacySensitive()');
   },
 );
+
+test('the accessibility summary depends on privacy redaction', () => {
+  const [body] = getMembers('Components.swift', 'AccessibilitySummary', 'function_declaration');
+  expect(body.text).toContain('redactionReasons.contains(.privacy)');
+});
+
+test.each(['Components.swift', 'HomeScreenView.swift'])(
+  '%s draws only translucent backgrounds, which stay distinct on a tinted Home Screen',
+  (fileName) => {
+    const backgrounds = readSource(fileName).match(/\.background\([\w.]+/g);
+    expect(backgrounds.filter((call) => !call.endsWith('.track'))).toEqual([]);
+  },
+);

@@ -15,8 +15,8 @@ import {
   describeDeadline,
   describeUnknown,
   describeUse,
+  getStatusTone,
   shortStatus,
-  URGENCY_TONES,
 } from '@/features/visas/utils/describe-rule';
 import { activeStatuses } from '@/features/visas/utils/rule-status';
 import type { WidgetCount, WidgetVisa } from '@/services/widgets/widgets.types';
@@ -91,6 +91,8 @@ export function buildCountPane(ledger: Ledger, day: Day): WidgetCount {
 }
 
 function getDeadlineText(status: RuleStatus): Pick<WidgetVisa, 'detail' | 'date'> {
+  if (status.earliestReturnDay !== null)
+    return { detail: 'Wait until', date: formatDay(status.earliestReturnDay, status.today) };
   if (!status.inArea) return { detail: 'No stay in progress', date: null };
   if (status.overAtMidnight) return { detail: 'Before midnight', date: null };
   if (status.lastSafeDay === null) return { detail: 'Past your last safe day', date: null };
@@ -113,7 +115,7 @@ export function buildVisaPane(ledger: Ledger, rules: readonly VisaRule[]): Widge
     headline,
     ...getDeadlineText(status),
     usage: unknownDays ? `${usedDays}\n${unknownDays}` : usedDays,
-    tone: URGENCY_TONES[status.urgency],
+    tone: getStatusTone(status),
     progress: Math.min(1, status.used / rule.maxDays),
     summary: joinSentences([rule.name, headline, usedDays, unknownDays, describeDeadline(status)]),
     link: LINK_PREFIX + getRulePath(rule.id),
