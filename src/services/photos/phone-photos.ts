@@ -77,8 +77,10 @@ export const phonePhotos: Photos = {
       legacy: true,
     });
     if (result.canceled) return [];
-    // Each `uri` is a copy in the app's cache directory, never the original.
-    for (const { uri } of result.assets) new File(uri).delete();
+    for (const { uri, type } of result.assets) {
+      // `uri` is a copy in the app's cache, except that Android returns the original when `type` is null.
+      if (type) new File(uri).delete();
+    }
     return result.assets.map(({ uri, exif }) => parseExif(uri, exif ?? {}));
   },
 };

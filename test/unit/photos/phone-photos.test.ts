@@ -75,10 +75,19 @@ test.each([
 test('the picker’s cached copies are deleted', async () => {
   launchImageLibraryAsync.mockResolvedValueOnce({
     canceled: false,
-    assets: [{ uri: 'file:///cache/1.jpg' }],
+    assets: [{ uri: 'file:///cache/1.jpg', type: 'image' }],
   });
   await phonePhotos.pickPhotos();
   expect(mockDeleteFile.mock.calls).toEqual([['file:///cache/1.jpg']]);
+});
+
+test('a picked file that Android did not copy is not deleted', async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: 'content://documents/1', type: null }],
+  });
+  await phonePhotos.pickPhotos();
+  expect(mockDeleteFile).not.toHaveBeenCalled();
 });
 
 test('Android requests media location access before the first pick', async () => {
