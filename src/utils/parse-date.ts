@@ -1,7 +1,7 @@
 import { realDay, type Day } from './day';
 
-/** Which of day and month comes first in an all-numeric date. */
-export type DateOrder = 'day-first' | 'month-first';
+/** Which part comes first in an all-numeric date. */
+export type DateOrder = 'day-first' | 'month-first' | 'year-first';
 
 /** Each month's unaccented name in English, German, French, Spanish, Portuguese, Italian and Dutch. */
 const MONTH_SPELLINGS = [
@@ -58,8 +58,10 @@ function tokenizeDate(text: string): string[] {
 export function parseDate(text: string, order: DateOrder): Day | null {
   const [first, second, third, ...rest] = tokenizeDate(text);
   if (!first || !second || !third || rest.length > 0) return null;
-  if (/^\d{4}$/.test(first)) return realDay(Number(first), parseMonth(second), Number(third));
-  const isMonthFirst = /^[a-z]/.test(first) || (/^\d/.test(second) && order === 'month-first');
+  const isNumeric = /^\d+$/.test(first + second + third);
+  const isYearFirst = /^\d{4}$/.test(first) || (isNumeric && order === 'year-first');
+  if (isYearFirst) return realDay(parseYear(first), parseMonth(second), Number(third));
+  const isMonthFirst = /^[a-z]/.test(first) || (isNumeric && order === 'month-first');
   const [month, date] = isMonthFirst ? [first, second] : [second, first];
   return realDay(parseYear(third), parseMonth(month), Number(date));
 }

@@ -57,6 +57,9 @@ describe('parseCountries', () => {
     ['Paris, France', 'FR'],
     ['France (Paris)', 'FR'],
     ['Georgia, USA', 'US'],
+    ['New Mexico', 'US'],
+    ['Lebanon, New Hampshire', 'US'],
+    ['Montana, Bulgaria', 'BG'],
     ['Korea, Republic of', 'KR'],
     ['Korea (North)', 'KP'],
     ['Samoa (American)', 'AS'],
@@ -65,7 +68,7 @@ describe('parseCountries', () => {
     expect(parseCountries(cell)).toEqual([expected]);
   });
 
-  test.each(['N/A', 'Los Angeles, CA', 'Frankfurt (FRA)', 'Lebanon, NH', 'New Mexico', 'Congo', ''])(
+  test.each(['N/A', 'Los Angeles, CA', 'Frankfurt (FRA)', 'Lebanon, NH', 'Congo', ''])(
     'finds no country in "%s"',
     (cell) => {
       expect(parseCountries(cell)).toEqual([]);

@@ -24,6 +24,10 @@ describe('one row per stay', () => {
       'tabs and dates with commas',
       ['Portugal\tApr 2, 2025\tApr 23, 2025', 'Spain\tApr 23, 2025\tMay 1, 2025'],
     ],
+    [
+      'a space before each quoted cell',
+      ['Portugal, "Apr 2, 2025", "Apr 23, 2025"', 'Spain, "Apr 23, 2025", "May 1, 2025"'],
+    ],
     ['serial dates', ['Country,Start,End', 'PT,45749,45770', 'ES,45770,45778']],
     ['the end column first', ['End,Country,Start', '2025-04-23,PT,2025-04-02', '2025-05-01,ES,2025-04-23']],
     ['the end column first and no header', ['2025-04-23,PT,2025-04-02', '2025-05-01,ES,2025-04-23']],
@@ -200,6 +204,36 @@ describe('questions', () => {
   test('scattered single dates stay single days when the user says so', async () => {
     const { stays } = await parseLines(['2025-04-02,France', '2025-04-23,Spain'], ['day']);
     expect(stays).toEqual(['FR 2025-04-02 2025-04-02', 'ES 2025-04-23 2025-04-23']);
+  });
+});
+
+describe('two-digit years', () => {
+  test.each([
+    ['year-first', 'PT 2025-04-02 2025-04-23'],
+    ['day-first', 'PT 2002-04-25 2023-04-25'],
+  ])('YY-MM-DD dates follow the answer %s', async (answer, expected) => {
+    expect((await parseLines(['Portugal,25-04-02,25-04-23'], [answer])).stays).toEqual([expected]);
+  });
+
+  test('the question shows the date that each possible order gives', async () => {
+    const { questions } = await parseLines(['Portugal,25.04.23,present'], ['year-first']);
+    expect(questions[0].choices).toMatchObject([
+      { title: 'Day first', detail: 'April 25, 2023' },
+      { title: 'Year first', detail: 'April 23, 2025' },
+    ]);
+  });
+
+  test('YY-MM-DD dates on the first of a month are not taken for dates in 2001', async () => {
+    const { stays } = await parseLines(['Portugal,22-01-01,24-06-01'], ['year-first']);
+    expect(stays).toEqual(['PT 2022-01-01 2024-06-01']);
+  });
+
+  test.each([
+    ['02/04/25,23/04/25', 'PT 2025-04-02 2025-04-23'],
+    ['04/02/25,04/23/25', 'PT 2025-04-02 2025-04-23'],
+    ['99-04-02,99-04-23', 'PT 1999-04-02 1999-04-23'],
+  ])('%s needs no question', async (dates, expected) => {
+    expect((await parseLines([`Portugal,${dates}`])).stays).toEqual([expected]);
   });
 });
 

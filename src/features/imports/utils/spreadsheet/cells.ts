@@ -1,8 +1,10 @@
 import { ALPHA_3_TO_ALPHA_2 } from '@/constants/country-aliases';
+import { US_STATE_NAMES } from '@/constants/us-states';
 import { findCountry, type CountryCode } from '@/utils/countries';
 import { dayOf, type Day } from '@/utils/day';
 import { parseDate, type DateOrder } from '@/utils/parse-date';
 
+export const DATE_ORDERS: readonly DateOrder[] = ['month-first', 'day-first', 'year-first'];
 /** A spreadsheet serial date from 1954 to 2091: days since `SERIAL_EPOCH`, with an optional fraction. */
 const SERIAL_DATE = /^([2-6]\d{4})([.,]\d+)?$/;
 const SERIAL_EPOCH = dayOf(1899, 12, 30);
@@ -26,7 +28,7 @@ export function parseDateCell(cell: string, order: DateOrder): Day | null {
 }
 
 export function isDate(cell: string): boolean {
-  return parseDateCell(cell, 'day-first') !== null || parseDateCell(cell, 'month-first') !== null;
+  return DATE_ORDERS.some((order) => parseDateCell(cell, order) !== null);
 }
 
 /** Also matches invalid and partial dates, such as "2025-02-30" and "April 2025". */
@@ -72,10 +74,20 @@ function parseAddressPart(text: string): CountryCode | null {
   return isAmbiguousCode ? null : parseCountry(part);
 }
 
-/** Returns the countries in a cell such as "FR", "Paris, France", "France (Paris)" or "France / Spain". */
+function endsWithUsState(cell: string): boolean {
+  return US_STATE_NAMES.has(
+    cell
+      .slice(cell.lastIndexOf(',') + 1)
+      .trim()
+      .toLowerCase(),
+  );
+}
+
+/** Returns the countries in a cell such as "FR", "Paris, France", "France (Paris)", "France / Spain" or "Texas". */
 export function parseCountries(cell: string): CountryCode[] {
   const country = parseCountry(cell) ?? parseInvertedName(cell);
   if (country) return [country];
+  if (endsWithUsState(cell)) return ['US'];
 
   const listItems = cell.split(/[;/|+>→]/).map(parseCountry);
   if (listItems.every((item) => item !== null)) return [...new Set(listItems)];

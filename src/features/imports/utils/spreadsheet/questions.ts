@@ -14,6 +14,12 @@ export interface CellReference {
 
 export type BlankEndMeaning = 'next-start' | 'same-day' | 'today';
 
+const DATE_ORDER_TITLES: Record<DateOrder, string> = {
+  'month-first': 'Month first',
+  'day-first': 'Day first',
+  'year-first': 'Year first',
+};
+
 async function askSingleChoice<Value extends string>(
   askQuestion: AskQuestion,
   title: string,
@@ -48,6 +54,7 @@ export async function askColumn(
 export function askDateOrder(
   askQuestion: AskQuestion,
   { lineNumber, cell }: CellReference,
+  orders: readonly DateOrder[],
   reason: 'ambiguous' | 'mixed',
 ): Promise<DateOrder> {
   const describeResult = (order: DateOrder): string => {
@@ -58,12 +65,11 @@ export function askDateOrder(
     reason === 'mixed' ? 'this file has dates written both ways' : 'no date in this file settles it';
   return askSingleChoice(
     askQuestion,
-    'Does the day or the month come first?',
+    orders.includes('year-first')
+      ? 'Which part of the date comes first?'
+      : 'Does the day or the month come first?',
     `Line ${lineNumber} has “${cell}”, and ${explanation}.`,
-    [
-      { value: 'month-first', title: 'Month first', detail: describeResult('month-first') },
-      { value: 'day-first', title: 'Day first', detail: describeResult('day-first') },
-    ],
+    orders.map((order) => ({ value: order, title: DATE_ORDER_TITLES[order], detail: describeResult(order) })),
   );
 }
 

@@ -43,7 +43,8 @@ function detectDelimiter(text: string): string | undefined {
 
 /** Splits CSV or TSV text into its non-empty rows. */
 export function splitRows(fileText: string): TextRow[] {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  // Papa recognizes an opening quotation mark only directly after the delimiter.
+  const text = fileText.replace(/\r\n?/g, '\n').replace(/([,;|]) +"/g, '$1"');
   const rows: TextRow[] = [];
   let lineNumber = 1;
   parse<string[]>(text, {
