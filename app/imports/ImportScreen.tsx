@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { LeaveGuard, useAction } from '@/components/ui';
+import { BatchSaved } from '@/features/imports/components/BatchSaved';
 import { ImportNotSaved } from '@/features/imports/components/ImportNotSaved';
 import { ImportPreview } from '@/features/imports/components/ImportPreview';
 import { ImportProgress } from '@/features/imports/components/ImportProgress';
 import { ImportQuestion } from '@/features/imports/components/ImportQuestion';
-import { ImportSaved } from '@/features/imports/components/ImportSaved';
 import { ImportStart } from '@/features/imports/components/ImportStart';
 import { useImportController } from '@/features/imports/hooks/use-import-controller';
+import { effectOf } from '@/features/imports/utils/batch-effect';
 import { useServices } from '@/providers/services.context';
 
 const LEAVE_PROMPT = {
@@ -16,6 +18,7 @@ const LEAVE_PROMPT = {
 };
 
 export function ImportScreen(): ReactNode {
+  const navigation = useNavigation();
   const { filePicker } = useServices();
   const { controller, title, status } = useImportController();
   const { resetImport } = controller;
@@ -55,7 +58,13 @@ export function ImportScreen(): ReactNode {
         />
       )}
       {status.kind === 'saved' && (
-        <ImportSaved batch={status.batch} preview={status.preview} onReset={resetImport} />
+        <BatchSaved
+          batch={status.batch}
+          filledDayCount={effectOf(status.preview).filled.length}
+          doneLabel="See my timeline"
+          onDone={() => navigation.navigate('Tabs', { screen: 'Timeline' }, { pop: true })}
+          onReset={resetImport}
+        />
       )}
       {(status.kind === 'unchanged' || status.kind === 'failed') && (
         <ImportNotSaved fileName={title} status={status} onReset={resetImport} {...pickerProps} />

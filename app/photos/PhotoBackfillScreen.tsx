@@ -1,12 +1,12 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { showToast, useAction } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
+import { BatchSaved } from '@/features/imports/components/BatchSaved';
 import { BackfillNotSaved } from '@/features/photos/components/BackfillNotSaved';
 import { BackfillProgress } from '@/features/photos/components/BackfillProgress';
 import { BackfillReview } from '@/features/photos/components/BackfillReview';
-import { BackfillSaved } from '@/features/photos/components/BackfillSaved';
 import { BackfillStart } from '@/features/photos/components/BackfillStart';
 import { useBackfillController } from '@/features/photos/hooks/use-backfill-controller';
 import {
@@ -18,6 +18,7 @@ import {
 import { PaidGate } from '@/features/subscriptions/components/PaidGate';
 
 function PhotoBackfill({ params }: { params: ScopeParams | undefined }): ReactNode {
+  const navigation = useNavigation();
   const ledger = useLedger();
   const controller = useBackfillController();
   const state = useStore(controller.store);
@@ -48,7 +49,13 @@ function PhotoBackfill({ params }: { params: ScopeParams | undefined }): ReactNo
       return <BackfillReview state={state} controller={controller} />;
     case 'saved':
       return (
-        <BackfillSaved batch={state.batch} filledDayCount={state.filledDayCount} onReset={resetBackfill} />
+        <BatchSaved
+          batch={state.batch}
+          filledDayCount={state.filledDayCount}
+          doneLabel="Done"
+          onDone={() => navigation.goBack()}
+          onReset={resetBackfill}
+        />
       );
     default:
       return <BackfillNotSaved state={state} {...pickerProps} onReset={resetBackfill} />;

@@ -33,7 +33,7 @@ test('acceptance check 6: three geotagged photos make a gap day a photo-sourced 
   await chooseFiles(page, BUENOS_AIRES_JPEGS);
   await expect(page.getByTestId('photo-day')).toHaveText([/Argentina.*Tue, Mar 11 · 3 photos/]);
   await getButton(page, 'Accept 1 day').click();
-  await expect(getText(page, '1 day filled')).toBeVisible();
+  await expect(getText(page, '1 day added')).toBeVisible();
   await expectAccessible(page);
   await follow(page, '/day/2025-03-11');
   await expect(page.getByRole('dialog')).toContainText(/Argentina.*From your photos/);
@@ -84,14 +84,18 @@ test('only the selected days are saved', async ({ page }) => {
   await page.getByRole('checkbox', { name: /Uruguay/ }).click();
   await expect(getText(page, '1 new day')).toBeVisible();
   await getButton(page, 'Accept 1 day').click();
-  await expect(getText(page, '1 day filled')).toBeVisible();
+  await expect(getText(page, '1 day added')).toBeVisible();
 });
 
 test('undo restores the gap', async ({ page }) => {
   await visitAsPlusUser(page, '/photos');
   await chooseFiles(page, BUENOS_AIRES_JPEGS);
   await getButton(page, 'Accept 1 day').click();
-  await getButton(page, 'Undo').click();
+  await getButton(page, 'Scan more').click();
+  await getButton(page, 'Undo Chosen photos').click();
+  await expect(page.getByRole('dialog')).toContainText('3 locations');
+  await expectAccessible(page);
+  await getButton(page, 'Undo backfill').click();
   await expect(getText(page, '3 days, Mar 10 – 12')).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import type { Fix } from './fix.types';
 import type { FixHandler } from './location.types';
 
 /** Passes fixes to the handler. It starts enabled, because a headless launch never calls `Location.start`. */
-export interface FixDispatcher {
+interface FixDispatcher {
   setHandler(handler: FixHandler): void;
   isEnabled(): boolean;
   enable(): void;

@@ -41,6 +41,14 @@ function exceeds(pace: Pace, from: Point, to: Point): boolean {
   return metres > pace.metres && metres * 1000 >= pace.speed * (to.timestamp - from.timestamp);
 }
 
+/** The time that half the Earth's circumference takes at the speed of `JUMP`. No longer leg is a jump. */
+export const MAX_JUMP_MS = (180 * MAX_METRES_PER_DEGREE * 1000) / JUMP.speed;
+
+/** Whether the leg between `a` and `b`, in either order of time, is faster than an airliner. */
+export function isJump(a: Point, b: Point): boolean {
+  return a.timestamp <= b.timestamp ? exceeds(JUMP, a, b) : exceeds(JUMP, b, a);
+}
+
 /** Whether a case within `reachMs` on one side of `cases[index]` passes the test. */
 function someNear(
   cases: Case[],

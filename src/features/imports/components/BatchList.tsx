@@ -1,26 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { Banner, Button, ConfirmSheet, Row, RowGroup, Section } from '@/components/ui';
+import { useHistoryQuery } from '@/features/days/hooks/use-history-query';
 import { useCore, useLedger } from '@/features/days/hooks/use-ledger';
 import { dayAt } from '@/utils/day';
-import { formatDay, formatList, formatRange, plural } from '@/utils/format';
-import { useBatches } from '../hooks/use-batches';
+import { formatDay, formatRange } from '@/utils/format';
 import { useUndoBatch } from '../hooks/use-undo-batch';
+import { listBatches } from '../services/batch.service';
 import type { Batch, BatchKind } from '../types/batch.types';
-
-function contentsOf({ kind, pointCount, stayKeys }: Batch): string {
-  return formatList([
-    ...(pointCount > 0 ? [plural(pointCount, kind === 'photos' ? 'photo' : 'point')] : []),
-    ...(stayKeys.length > 0 ? [plural(stayKeys.length, 'stay')] : []),
-  ]);
-}
+import { BATCH_LABELS, describeBatchContents } from '../utils/describe-batch';
 
 /** The saved batches of one kind, each with a way to undo it. Shows nothing while there are none. */
 export function BatchList({ kind, caption }: { kind: BatchKind; caption: string }): ReactNode {
   const core = useCore();
   const { today } = useLedger();
-  const { value = [], error, reload } = useBatches();
+  const { value = [], error, reload } = useHistoryQuery(listBatches);
   const [chosen, setChosen] = useState<Batch | null>(null);
-  const undo = useUndoBatch('Import undone', () => setChosen(null));
+  const undo = useUndoBatch(() => setChosen(null));
 
   if (error) {
     return (
@@ -41,7 +36,7 @@ export function BatchList({ kind, caption }: { kind: BatchKind; caption: string 
             key={batch.id}
             icon={kind === 'photos' ? 'images-outline' : 'document-text-outline'}
             title={batch.title}
-            detail={`${formatRange(batch)}\n${contentsOf(batch)}, added ${addedOn(batch)}`}
+            detail={`${formatRange(batch)}\n${describeBatchContents(batch)}, added ${addedOn(batch)}`}
             trailing={
               <Button
                 label="Undo"
@@ -55,9 +50,9 @@ export function BatchList({ kind, caption }: { kind: BatchKind; caption: string 
       </RowGroup>
       {chosen && (
         <ConfirmSheet
-          title="Undo this import?"
-          message={`This takes back ${contentsOf(chosen)} for ${formatRange(chosen)}. What Daymark recorded, what you entered by hand and your other imports all stay.`}
-          confirmLabel="Undo import"
+          title={`Undo this ${BATCH_LABELS[kind].noun}?`}
+          message={`This takes back ${describeBatchContents(chosen)} for ${formatRange(chosen)}. Everything else in your history stays.`}
+          confirmLabel={`Undo ${BATCH_LABELS[kind].noun}`}
           cancelLabel="Keep it"
           busy={undo.busy}
           onConfirm={() => undo.run(chosen)}

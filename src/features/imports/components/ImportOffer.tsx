@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button, Card, IconTile, Inline, Stack, Text, useAction } from '@/components/ui';
+import { useHistoryQuery } from '@/features/days/hooks/use-history-query';
 import { useCore } from '@/features/days/hooks/use-ledger';
-import { useAsync } from '@/hooks/use-async';
 import { dismissImportOffer, shouldOfferImport } from '../services/import-offer';
 
 export function ImportOffer(): ReactNode {
   const navigation = useNavigation();
   const core = useCore();
-  const { value: isOffered, reload } = useAsync(useCallback(() => shouldOfferImport(core), [core]));
-  useEffect(() => core.journal.store.subscribe(reload), [core, reload]);
+  const { value: isOffered, reload } = useHistoryQuery(shouldOfferImport);
   const dismissAction = useAction(() => dismissImportOffer(core).then(reload));
 
   if (!isOffered) return null;

@@ -3,13 +3,14 @@ import type { Action } from '@/components/ui/use-action';
 import { useCore } from '@/features/days/hooks/use-ledger';
 import { undoBatch } from '../services/batch.service';
 import type { Batch } from '../types/batch.types';
+import { BATCH_LABELS } from '../utils/describe-batch';
 
-/** Returns an action that undoes a batch, calls `onUndone` and shows `toastMessage`. */
-export function useUndoBatch(toastMessage: string, onUndone: () => void): Action<[Batch]> {
+/** Returns an action that undoes a batch, calls `onUndone` and shows a toast. */
+export function useUndoBatch(onUndone: () => void): Action<[Batch]> {
   const core = useCore();
-  return useAction(async ({ id }: Batch) => {
+  return useAction(async ({ id, kind }: Batch) => {
     await undoBatch(core, id);
     onUndone();
-    showToast(toastMessage);
+    showToast(BATCH_LABELS[kind].undoneMessage);
   }, 'That couldn’t be undone. Nothing was changed, so try again.');
 }

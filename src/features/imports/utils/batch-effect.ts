@@ -3,7 +3,7 @@ import { recordOn } from '@/features/days/utils/ledger';
 import type { BatchPreview } from '../types/batch.types';
 
 /** The days that a batch alters, as they would become. */
-export interface BatchEffect {
+interface BatchEffect {
   /** Days that had no record. */
   filled: DayRecord[];
   /** Recorded days that get other countries, or start or stop being full. */

@@ -1,12 +1,11 @@
 import type { Database } from '@/db/database';
 import { readUtcDays } from '@/features/days/services/points';
 import type { Point } from '@/features/days/types/point.types';
-import { judgePoints } from '@/features/days/utils/judge-points';
+import { isJump, judgePoints } from '@/features/days/utils/judge-points';
 import type { YieldControl } from '@/features/imports/types/import.types';
 import { dayAt, type DayRange } from '@/utils/day';
 import { CONTEXT_DAYS } from '../constants/limits';
 import type { PhotoCluster, SkipReason } from '../types/backfill.types';
-import { isReachable } from '../utils/reachability';
 
 type OnSkip = (cluster: PhotoCluster, reason: SkipReason) => void;
 
@@ -52,9 +51,7 @@ function filterChunk({ clusters }: Chunk, storedPoints: readonly Point[], onSkip
     while ((countedPoints[nextIndex]?.timestamp ?? Infinity) <= point.timestamp) nextIndex += 1;
     const previousStored = countedPoints[nextIndex - 1];
     const nextStored = countedPoints[nextIndex];
-    const isUnreachable = [previousStored, nextStored].some(
-      (stored) => stored && !isReachable(stored, point),
-    );
+    const isUnreachable = [previousStored, nextStored].some((stored) => stored && isJump(stored, point));
     if (isUnreachable) onSkip(cluster, 'implausible');
     else if (supersededPoints.has(point)) onSkip(cluster, 'alreadyRecorded');
     else retained.push({ ...cluster, previousStored, nextStored });

@@ -25,7 +25,7 @@ export interface PhotoCluster {
  * Why a day needs the user's confirmation. `conflict`: its photos contradict the day's record.
  * `outlier`: its photos imply a possible but unlikely intercontinental round trip.
  */
-export type DayWarning = 'conflict' | 'outlier';
+type DayWarning = 'conflict' | 'outlier';
 
 /** A date that the user can accept, with the points that accepting it saves. */
 export interface PhotoDay {

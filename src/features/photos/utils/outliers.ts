@@ -1,13 +1,15 @@
 import type { Point } from '@/features/days/types/point.types';
+import { distanceM, METRES_PER_LAT } from '@/features/geo/utils/distance';
 import { DAY_MS, type Day } from '@/utils/day';
 import { CONTEXT_DAYS } from '../constants/limits';
 import type { PhotoCluster } from '../types/backfill.types';
-import { isWithinDistance } from './reachability';
 
 const REGION_RADIUS_M = 3_000_000;
 
 function isSameRegion(a: Point, b: Point): boolean {
-  return isWithinDistance(a, b, REGION_RADIUS_M);
+  // The upper bound avoids the trigonometry for almost every pair.
+  const upperBoundM = (Math.abs(a.lat - b.lat) + Math.abs(a.lon - b.lon)) * METRES_PER_LAT;
+  return upperBoundM <= REGION_RADIUS_M || distanceM(a, b) <= REGION_RADIUS_M;
 }
 
 function getIntervalMs(a: Point, b: Point): number {

@@ -1,11 +1,11 @@
 import type { Ledger } from '@/features/days/types/day.types';
+import { isJump, MAX_JUMP_MS } from '@/features/days/utils/judge-points';
 import { recordOn } from '@/features/days/utils/ledger';
 import type { YieldControl } from '@/features/imports/types/import.types';
 import type { CountryCode } from '@/utils/countries';
 import type { Day } from '@/utils/day';
 import { CONTEXT_DAYS } from '../constants/limits';
 import type { PhotoCluster } from '../types/backfill.types';
-import { isReachable, MAX_TRAVEL_MS } from './reachability';
 
 /** The highest-scoring route that ends at `cluster`, as a linked list. */
 interface Route {
@@ -44,13 +44,13 @@ export async function findPlausibleRoute(
   yieldControl: YieldControl,
 ): Promise<Set<PhotoCluster>> {
   const getScore = createScorer(clusters, ledger);
-  /** The routes that ended within `MAX_TRAVEL_MS`, newest first. Any older route can be continued. */
+  /** The routes that ended within `MAX_JUMP_MS`, newest first. Any older route can be continued. */
   const recentRoutes: Route[] = [];
   let bestOlderRoute: Route | undefined;
   let bestRoute: Route | undefined;
 
   for (const [index, cluster] of clusters.entries()) {
-    const cutoffTime = cluster.point.timestamp - MAX_TRAVEL_MS;
+    const cutoffTime = cluster.point.timestamp - MAX_JUMP_MS;
     let oldest = recentRoutes.at(-1);
     while (oldest && oldest.cluster.point.timestamp < cutoffTime) {
       if (hasHigherScore(oldest, bestOlderRoute)) bestOlderRoute = oldest;
@@ -60,8 +60,7 @@ export async function findPlausibleRoute(
 
     let previous = bestOlderRoute;
     for (const route of recentRoutes) {
-      if (hasHigherScore(route, previous) && isReachable(route.cluster.point, cluster.point))
-        previous = route;
+      if (hasHigherScore(route, previous) && !isJump(route.cluster.point, cluster.point)) previous = route;
     }
     const route = { cluster, previous, score: (previous?.score ?? 0) + getScore(cluster) };
     recentRoutes.unshift(route);

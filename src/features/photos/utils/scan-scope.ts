@@ -5,7 +5,7 @@ import { MAX_ASSUMED_DAYS } from '@/features/days/utils/silent-days';
 import { staySchema } from '@/features/stays/utils/stay-schema';
 import { dayOf, parseIso, partsOf, type Day, type DayRange } from '@/utils/day';
 
-export type ScopeKind = 'gaps' | 'recent' | 'custom';
+type ScopeKind = 'gaps' | 'recent' | 'custom';
 
 /** The dates to scan. `start` and `end` apply only to the `custom` kind. */
 export interface ScanScope extends DayRange {

@@ -1,14 +1,12 @@
-import { useCallback, useEffect } from 'react';
-import { useCore } from '@/features/days/hooks/use-ledger';
+import { useHistoryQuery } from '@/features/days/hooks/use-history-query';
+import type { Core } from '@/features/days/types/core.types';
 import type { Stay } from '@/features/days/types/edit.types';
-import { useAsync, type Async } from '@/hooks/use-async';
+import type { Async } from '@/hooks/use-async';
 import { readStays } from '../services/stay.service';
 
-/** Every stay, newest first, read again after each change to the history. */
+const listStays = ({ db }: Core): Promise<Stay[]> => db.read(readStays);
+
+/** Returns every stay, newest first, and reads them again after each change to the ledger. */
 export function useStays(): Async<Stay[]> {
-  const { db, journal } = useCore();
-  const stays = useAsync(useCallback(() => db.read(readStays), [db]));
-  const { reload } = stays;
-  useEffect(() => journal.store.subscribe(reload), [journal, reload]);
-  return stays;
+  return useHistoryQuery(listStays);
 }

@@ -26,7 +26,7 @@ export interface StayChoices extends Pick<Stay, 'ongoing' | 'replaces'> {
   transit: Readonly<Record<Day, boolean>>;
 }
 
-export type StayEntry = StayFields & StayChoices;
+type StayEntry = StayFields & StayChoices;
 
 type MarkedEntry = StayEntry & Pick<Stay, 'transitDays'>;
 

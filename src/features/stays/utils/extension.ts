@@ -9,7 +9,7 @@ export interface Extension extends StayFields {
   stay: Stay | null;
 }
 
-export interface Circumstances {
+interface Circumstances {
   trackingOn: boolean;
   /** The phone's date at an instant. */
   dateAt: (instant: number) => Day;

@@ -10,7 +10,7 @@ import { SYSTEM_LABELS } from '../constants/system-labels';
 export type RecoveryAction = 'turn-on' | 'prompt' | 'app-settings' | 'services-settings' | 'retry';
 
 /** The banner content for a `Health` value, with its recovery action. */
-export interface HealthIssue {
+interface HealthIssue {
   tone: Tone;
   icon: IconName;
   title: string;

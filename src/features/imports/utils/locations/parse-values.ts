@@ -3,7 +3,7 @@ import { DAY_MS, MINUTE_MS, parseIso } from '@/utils/day';
 /** An unvalidated object from a file. Any field may be missing or of an unexpected type. */
 export type JsonObject = Record<string, unknown>;
 
-export interface ParsedTime {
+interface ParsedTime {
   /** NaN for an invalid time. */
   timestamp: number;
   /** Null for UTC, which says nothing about local time. */

@@ -1,33 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button, IconTile, Inline } from '@/components/ui';
+import { BackHeader, Button, IconTile, Inline, Screen } from '@/components/ui';
 import { ReviewCard } from '@/features/days/components/ReviewCard';
-import { useUndoBatch } from '@/features/imports/hooks/use-undo-batch';
-import type { Batch } from '@/features/imports/types/batch.types';
 import { PresenceCard } from '@/features/presence/components/PresenceCard';
 import { PageIntro } from '@/features/settings/components/PageIntro';
 import { formatRange, plural } from '@/utils/format';
-import { BackfillFrame } from './BackfillFrame';
+import { useUndoBatch } from '../hooks/use-undo-batch';
+import type { Batch } from '../types/batch.types';
+import { BATCH_LABELS } from '../utils/describe-batch';
 
 interface Props {
   batch: Batch;
   filledDayCount: number;
+  doneLabel: string;
+  onDone: () => void;
+  /** Returns to the first step. Also called after an undo. */
   onReset: () => void;
 }
 
-export function BackfillSaved({ batch, filledDayCount, onReset }: Props): ReactNode {
+/** The final step of a saved import or photo backfill. */
+export function BatchSaved({ batch, filledDayCount, doneLabel, onDone, onReset }: Props): ReactNode {
   const navigation = useNavigation();
-  const undoAction = useUndoBatch('Photo backfill undone', onReset);
+  const undoAction = useUndoBatch(onReset);
+  const { screenTitle, noun, repeatLabel } = BATCH_LABELS[batch.kind];
   return (
-    <BackfillFrame
+    <Screen
+      header={<BackHeader title={screenTitle} />}
       footer={
         <>
-          <Button label="Done" onPress={() => navigation.goBack()} />
+          <Button label={doneLabel} onPress={onDone} />
           <Inline gap={8} align="stretch">
-            <Button grow label="Scan more" variant="secondary" onPress={onReset} />
+            <Button grow label={repeatLabel} variant="secondary" onPress={onReset} />
             <Button
               grow
-              label="Undo"
+              label={`Undo ${noun}`}
               variant="secondary"
               busy={undoAction.busy}
               onPress={() => undoAction.run(batch)}
@@ -38,11 +44,11 @@ export function BackfillSaved({ batch, filledDayCount, onReset }: Props): ReactN
     >
       <PageIntro
         art={<IconTile name="checkmark" tone="success" size={56} />}
-        title={filledDayCount > 0 ? `${plural(filledDayCount, 'day')} filled` : 'History updated'}
+        title={filledDayCount > 0 ? `${plural(filledDayCount, 'day')} added` : 'History updated'}
         message={formatRange(batch)}
       />
       <PresenceCard onPress={() => navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true })} />
       <ReviewCard />
-    </BackfillFrame>
+    </Screen>
   );
 }
