@@ -16,6 +16,13 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** `page_size` must precede `journal_mode`. Large pages reduce the number of reads that load the days at start-up. */
+const CONNECTION_PRAGMAS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA page_size = 16384;
+  PRAGMA journal_mode = WAL;
+  PRAGMA secure_delete = ON;`;
+
 async function transact<T>(sql: Sql, work: Work<T>, ending: 'COMMIT' | 'ROLLBACK'): Promise<T> {
   await sql.exec('BEGIN IMMEDIATE');
   try {
@@ -44,7 +51,7 @@ async function migrate(sql: Sql): Promise<void> {
 export async function openDatabase(sqlite: Sqlite): Promise<Database> {
   const sql = await sqlite.open();
   try {
-    await sql.exec('PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL; PRAGMA secure_delete = ON;');
+    await sql.exec(CONNECTION_PRAGMAS);
     await migrate(sql);
   } catch (error) {
     await sql.close();
