@@ -56,6 +56,13 @@ test('saving gives the days that were previewed', async () => {
   expect(app.ledger().days).toEqual(previewedDays);
 });
 
+test('a file that was imported before is reported as unchanged', async () => {
+  await startImport(readFixture('stays.csv'));
+  await saveImport();
+  await startImport(readFixture('stays.csv'));
+  expect(getStatus().kind).toBe('unchanged');
+});
+
 test('several files are saved as one batch', async () => {
   await controller.startImport([
     fileOf(readFixture('track.gpx'), 'april.gpx'),

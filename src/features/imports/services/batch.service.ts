@@ -49,7 +49,7 @@ async function findRepeats(sql: Sql, points: readonly Point[]): Promise<Interval
 }
 
 /**
- * Omits stays that are stored or were imported before. A stored stay that overlaps a new one is added again,
+ * Omits stays that are stored or were imported before. A stored stay that overlaps an added one is added again,
  * because rows of one file add to each other whereas a later batch replaces an earlier one.
  */
 async function selectStaysToAdd(sql: Sql, stays: readonly StayDraft[]): Promise<StayDraft[]> {
@@ -59,10 +59,18 @@ async function selectStaysToAdd(sql: Sql, stays: readonly StayDraft[]): Promise<
   const isNew = (stay: StayDraft): boolean => !isStored(stay) && !importedKeys.has(stayKey(stay));
 
   const uniqueStays = [...new Map(stays.map((stay) => [stayKey(stay), stay])).values()];
-  const newStays = uniqueStays.filter(isNew);
-  const overlapsNewStay = ({ start, end }: StayDraft): boolean =>
-    newStays.some((other) => other.start < end && other.end > start);
-  return uniqueStays.filter((stay) => isNew(stay) || (isStored(stay) && overlapsNewStay(stay)));
+  const isTransitMark = ({ start, end, transitDays = [] }: StayDraft): boolean =>
+    start === end && transitDays.length > 0;
+  const storedStays = uniqueStays.filter(isStored);
+  const selectedStays = new Set([...uniqueStays.filter(isNew), ...storedStays.filter(isTransitMark)]);
+  // The iterator also visits the stays that this loop adds.
+  for (const stay of selectedStays) {
+    if (isTransitMark(stay)) continue;
+    for (const other of storedStays) {
+      if (other.start < stay.end && other.end > stay.start) selectedStays.add(other);
+    }
+  }
+  return uniqueStays.filter((stay) => selectedStays.has(stay));
 }
 
 async function addDraft(

@@ -27,6 +27,6 @@ export async function prepareImport(
   const plan =
     travelDays.length === 0
       ? unmarkedPlan
-      : await createPlan({ ...draft, stays: markTravelDays(draft.stays, travelDays) });
+      : await createPlan({ ...draft, stays: markTravelDays(unmarkedPlan, travelDays) });
   return { plan, unmarkedPlan, travelDays, skipped, warnings };
 }
