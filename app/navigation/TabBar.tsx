@@ -15,7 +15,9 @@ const ICONS: Record<string, [active: IconName, idle: IconName]> = {
 /** A bar along the bottom of a phone, and a rail down the left of a tablet. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const { isTablet } = useTheme();
+  const { isTablet, layout } = useTheme();
+  const isWide = layout === 'wide';
+  const railTabStyle = isWide ? styles.railTab : styles.compactRailTab;
   return (
     <View
       style={
@@ -27,7 +29,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {isTablet && (
         <View style={styles.brand}>
           <Logo size={38} />
-          <Text variant="headline">Daymark</Text>
+          {isWide && <Text variant="headline">Daymark</Text>}
         </View>
       )}
       <View role="tablist" style={isTablet ? styles.railTabs : styles.barTabs}>
@@ -40,11 +42,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               key={key}
               role="tab"
               aria-selected={active}
-              style={isTablet ? [styles.railTab, active && styles.activeRailTab] : styles.barTab}
+              style={isTablet ? [railTabStyle, active && styles.activeRailTab] : styles.barTab}
               onPress={() => navigation.navigate(name)}
             >
               {icon && <Icon name={icon} size={24} color={color} />}
-              <Text variant={isTablet ? 'label' : 'tab'} color={color} maxFontSizeMultiplier={1.2}>
+              <Text variant={isWide ? 'label' : 'tab'} color={color} maxFontSizeMultiplier={1.2}>
                 {name}
               </Text>
             </Touchable>
@@ -66,14 +68,21 @@ const useStyles = makeStyles(({ colors, shadows, layout }) => ({
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 48 },
   rail: {
-    width: layout === 'wide' ? 230 : 210,
+    width: layout === 'wide' ? 230 : 88,
     gap: 24,
-    paddingHorizontal: 14,
+    paddingHorizontal: layout === 'wide' ? 14 : 8,
     borderRightWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: 44, paddingHorizontal: 10 },
+  brand: {
+    flexDirection: 'row',
+    justifyContent: layout === 'wide' ? 'flex-start' : 'center',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 44,
+    paddingHorizontal: 10,
+  },
   railTabs: { gap: 4 },
   railTab: {
     flexDirection: 'row',
@@ -83,5 +92,6 @@ const useStyles = makeStyles(({ colors, shadows, layout }) => ({
     paddingHorizontal: 16,
     borderRadius: 14,
   },
+  compactRailTab: { alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: 62, borderRadius: 14 },
   activeRailTab: { backgroundColor: colors.selected },
 }));

@@ -106,6 +106,6 @@ export function TimelineScreen(): ReactNode {
 const useStyles = makeStyles(({ isTablet, sizes }) => ({
   empty: { flex: 1, justifyContent: 'center', paddingBottom: 48 },
   panes: { flex: 1, flexDirection: isTablet ? 'row-reverse' : 'column', gap: sizes.gap },
-  list: { flex: 1, minWidth: isTablet ? 270 : 0 },
+  list: { flex: 1, minWidth: isTablet ? 300 : 0 },
   sideMap: { flex: 1.1, marginBottom: 24 },
 }));

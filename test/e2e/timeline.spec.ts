@@ -113,11 +113,13 @@ test.describe('on a touch screen', () => {
   });
 });
 
-test('a tablet shows the map beside the list', async ({ page }) => {
-  await page.setViewportSize({ width: 1024, height: 768 });
+test('the narrowest tablet fits a 300-point map beside the list', async ({ page }) => {
+  await page.setViewportSize({ width: 768, height: 1024 });
   await openTimeline(page);
   const listBox = await page.getByTestId('trips').boundingBox();
-  expect((await getMap(page).boundingBox()).x).toBeGreaterThan(listBox.x + listBox.width);
+  const mapBox = await page.getByTestId('map').boundingBox();
+  expect(mapBox.x).toBeGreaterThan(listBox.x + listBox.width);
+  expect(mapBox.width).toBeGreaterThanOrEqual(300);
 });
 
 test('the atlas is not read until the Timeline opens', async ({ page }) => {

@@ -21,7 +21,8 @@ interface Props {
 
 export function DayCell({ day, label, look, from, to, today, onOpen }: Props): ReactNode {
   const styles = useStyles();
-  const size = useTheme().isTablet ? 26 : 22;
+  // In the two-column `wide` layout, a cell can be as narrow as on a phone.
+  const size = useTheme().layout === 'tablet' ? 26 : 22;
   const icon = LOOK_ICONS[look];
   return (
     <Touchable aria-label={label} disabled={day > today} style={styles.cell} onPress={() => onOpen(day)}>
