@@ -10,10 +10,10 @@ test.describe('a gap between France and the United Kingdom', () => {
     ];
     await visit(page, '/', { history: { today: '2025-02-19', fixes } });
     await expect(getBestDays(page)).toHaveText('1');
-    await page.getByRole('button', { name: '8 gap days to review' }).click();
   });
 
   test('adds its days to the count on Home when it is filled', async ({ page }) => {
+    await page.getByRole('button', { name: '8 gap days to review' }).click();
     await expectAccessible(page);
     await getButton(page, 'I stayed in France').click();
     await getButton(page, 'Done').click();
@@ -21,6 +21,8 @@ test.describe('a gap between France and the United Kingdom', () => {
   });
 
   test('has both countries on the selected day of the move', async ({ page }) => {
+    await follow(page, '/day/2025-02-12');
+    await getButton(page, 'Fill this gap').click();
     await getButton(page, 'I moved to the United Kingdom on…').click();
     await expectAccessible(page);
     await getButton(page, 'February 12, 2025').click();
@@ -41,6 +43,7 @@ test('claiming a ferry day adds it to the count on Home', async ({ page }) => {
   await expect(getBestDays(page)).toHaveText('1');
   await page.getByRole('button', { name: '1 travel day may count' }).click();
   await expect(page.getByTestId('claim')).toContainText('international waters');
+  await expectAccessible(page);
   await getButton(page, 'Count this day').click();
   await getButton(page, 'Done').click();
   await expect(getBestDays(page)).toHaveText('2');

@@ -100,10 +100,3 @@ test('silent: "Restart tracking" takes a fix and clears the banner', async ({ pa
   await expect(getText(page, 'Portugal')).toBeVisible();
   await expect(getText(page, 'No location for days')).toBeHidden();
 });
-
-test('failed: a restart that fails again is reported', async ({ page }) => {
-  await openHome(page, { level: 'always', city: 'Lisbon', failsToStart: true });
-  await expect(getText(page, 'Tracking couldn’t start')).toBeVisible();
-  await getButton(page, 'Restart tracking').click();
-  await expect(getText(page, 'Tracking still couldn’t start. Restart your phone.')).toBeVisible();
-});

@@ -14,6 +14,8 @@ import { Touchable } from './Touchable';
 interface Props {
   label: string;
   value: Day | undefined;
+  /** Selects the month that opens while `value` is undefined. Defaults to today. */
+  initialDay?: Day;
   min?: Day;
   max?: Day;
   onPick: (day: Day) => void;
@@ -24,6 +26,7 @@ interface Props {
 export function DatePicker({
   label,
   value,
+  initialDay,
   min = -Infinity,
   max = Infinity,
   onPick,
@@ -33,7 +36,7 @@ export function DatePicker({
   const today = todayOn(useServices().clock);
   // Written as comparisons, so that a bound which is still being typed (NaN) bounds nothing.
   const allowed = (day: Day): Day => (day < min ? min : day > max ? max : day);
-  const [month, setMonth] = useState(monthOf(allowed(value ?? today)));
+  const [month, setMonth] = useState(monthOf(allowed(value ?? initialDay ?? today)));
   const shifted = (months: number): typeof month => monthOf(allowed(monthOf(month.start, months).start));
   const parts = partsOf(month.start);
   const ends = { hasPrevious: !(month.start <= min), hasNext: !(month.end >= max) };

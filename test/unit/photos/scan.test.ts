@@ -105,6 +105,16 @@ describe('dates', () => {
     expect(formatDays(getState().result)).toEqual([`2025-03-10 ${country}`]);
   });
 
+  test('a wall-clock time of 23:40 in Seoul keeps its date', async () => {
+    const photo = {
+      ...createPhoto('Seoul', '2025-03-10T23:40Z'),
+      takenAt: null,
+      localTime: Date.parse('2025-03-10T23:40Z'),
+    };
+    const { result } = await pickPhotos([photo], TWO_GAPS);
+    expect(formatDays(result)).toEqual(['2025-03-10 KR']);
+  });
+
   test('days are grouped by gap, newest gap first', async () => {
     const items = [
       createPhoto('Paris', '2025-02-20T12:00Z'),

@@ -1,5 +1,10 @@
 import { gapsOf } from '@/features/days/utils/ledger';
-import { describeGap, getStaysForMove, getStaysWithoutMove } from '@/features/review/utils/gap-fills';
+import {
+  describeGap,
+  describeMoveDay,
+  getStaysForMove,
+  getStaysWithoutMove,
+} from '@/features/review/utils/gap-fills';
 import { addStays } from '@/features/stays/services/stay.service';
 import { fromIso } from '@/utils/day';
 import { openApp } from '../../support/app';
@@ -41,4 +46,11 @@ describe.each(Object.entries(SCENARIOS))('a gap between %s days', (_, scenario) 
   ])('moving on %s makes it the only travel day', async (date, expected) => {
     expect(await fillGap(scenario, (gap) => getStaysForMove(gap, fromIso(date)))).toEqual(expected);
   });
+});
+
+test.each([
+  ['US', 'FR', 'The day you reached France'],
+  ['FR', 'US', 'The day you left France'],
+])('a move from %s to %s asks for the date at its foreign end', (before, after, expected) => {
+  expect(describeMoveDay(before, after, 'US')).toBe(expected);
 });

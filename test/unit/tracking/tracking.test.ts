@@ -66,6 +66,12 @@ describe('health', () => {
     await app.tracking.restart();
     expect(app.getState().health).toBe('working');
   });
+
+  test('a restart that fails again rejects with a message for the user', async () => {
+    const app = await openTrackingApp();
+    jest.spyOn(app.location, 'start').mockRejectedValue(new Error('Registration failed.'));
+    await expect(app.tracking.restart()).rejects.toThrow('Tracking still couldn’t start.');
+  });
 });
 
 describe('settings', () => {

@@ -89,7 +89,7 @@ export function MonthView({
                   leading={<GapTile />}
                   title="Review gap days"
                   detail="Fill each in a tap or two"
-                  onPress={() => navigation.navigate('Review')}
+                  onPress={() => navigation.navigate('Review', { date: toIso(gap.start) })}
                 />
                 <Row
                   icon="images-outline"

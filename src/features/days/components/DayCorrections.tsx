@@ -1,15 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { Button, ChoiceRow, CountryPicker, Row, RowGroup, Section } from '@/components/ui';
 import { countryName, type CountryCode } from '@/utils/countries';
+import type { Day } from '@/utils/day';
 import type { DayEditor } from '../hooks/use-day-editor';
+import { useLedger } from '../hooks/use-ledger';
+import { suggestCountries } from '../utils/suggest-countries';
 
-export function DayCorrections({
-  editor,
-  nearby,
-}: {
-  editor: DayEditor;
-  nearby: readonly CountryCode[];
-}): ReactNode {
+export function DayCorrections({ editor, day }: { editor: DayEditor; day: Day }): ReactNode {
+  const ledger = useLedger();
   const { record, draft, points, change } = editor;
   const [picking, setPicking] = useState(false);
   const override = draft.overrideCountry === undefined ? record?.overrideCountry : draft.overrideCountry;
@@ -25,8 +23,7 @@ export function DayCorrections({
         <Row
           icon="flag-outline"
           title="Override country"
-          detail="Replaces the day’s countries"
-          value={override ? countryName(override) : 'None'}
+          detail={override ? countryName(override) : 'Say where you were all day'}
           onPress={() => setPicking(true)}
         />
         <ChoiceRow
@@ -60,7 +57,7 @@ export function DayCorrections({
         <CountryPicker
           title="Override country"
           selected={override ? [override] : []}
-          suggested={nearby}
+          suggested={suggestCountries(ledger, day)}
           footer={override && <Button label="No override" variant="secondary" onPress={() => pick(null)} />}
           onPick={pick}
           onClose={() => setPicking(false)}

@@ -1,6 +1,8 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Banner, Button } from '@/components/ui';
 import type { Tone } from '@/theme/colors';
+import { toIso } from '@/utils/day';
 import type { DayEditor } from '../hooks/use-day-editor';
 import { useLedger } from '../hooks/use-ledger';
 import { CLAIM_CONDITIONS, explainDay, standingOf, type DayStanding } from '../utils/explain-day';
@@ -14,6 +16,7 @@ const VERDICTS: Record<DayStanding, { title: string; tone: Tone }> = {
 
 /** Whether a day counts, why, and the way to claim it where the IRS allows that. */
 export function DayVerdict({ editor: { record, save, isDirty } }: { editor: DayEditor }): ReactNode {
+  const navigation = useNavigation();
   const ledger = useLedger();
   if (!record)
     return (
@@ -25,6 +28,19 @@ export function DayVerdict({ editor: { record, save, isDirty } }: { editor: DayE
     );
   const claim = record.reason !== 'claimed' && record.day < ledger.today ? record.claim : null;
   const why = explainDay(ledger, record);
+  if (record.isGap) {
+    return (
+      <Banner {...VERDICTS.gap} message={why}>
+        <Button
+          label="Fill this gap"
+          variant="secondary"
+          grow
+          disabled={isDirty}
+          onPress={() => navigation.dispatch(StackActions.replace('Review', { date: toIso(record.day) }))}
+        />
+      </Banner>
+    );
+  }
   return (
     <Banner
       {...VERDICTS[standingOf(ledger, record)]}

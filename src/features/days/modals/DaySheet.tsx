@@ -8,7 +8,6 @@ import { DayPoints } from '../components/DayPoints';
 import { DayVerdict } from '../components/DayVerdict';
 import { useDayEditor } from '../hooks/use-day-editor';
 import { useLedger } from '../hooks/use-ledger';
-import { recordsIn } from '../utils/ledger';
 
 interface Props {
   day: Day;
@@ -16,16 +15,10 @@ interface Props {
   onClose: () => void;
 }
 
-/** Countries from this many days on either side are offered first as an override. */
-const NEARBY_DAYS = 14;
-
 export function DaySheet({ day, onDay, onClose }: Props): ReactNode {
   const ledger = useLedger();
   const editor = useDayEditor(day);
   const { record, isDirty, draft, save } = editor;
-  const nearby = recordsIn(ledger, { start: day - NEARBY_DAYS, end: day + NEARBY_DAYS }).flatMap(
-    (near) => near.countries,
-  );
   const weekday = day === ledger.today ? 'Today' : weekdayName(day);
 
   const saving = (
@@ -72,7 +65,7 @@ export function DaySheet({ day, onDay, onClose }: Props): ReactNode {
       <DayVerdict editor={editor} />
       <DayCountries record={record} />
       <DayPoints key={day} editor={editor} />
-      <DayCorrections editor={editor} nearby={nearby} />
+      <DayCorrections editor={editor} day={day} />
       <LeaveGuard unsaved={isDirty} />
     </SheetScreen>
   );

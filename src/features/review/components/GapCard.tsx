@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
   DatePicker,
   Flag,
   GapTile,
-  Icon,
   Inline,
   showToast,
   Stack,
@@ -18,13 +18,13 @@ import { addStays, type StayDraft } from '@/features/stays/services/stay.service
 import { countryInSentence, countryName, type CountryCode } from '@/utils/countries';
 import { rangeLength, toIso, type DayRange } from '@/utils/day';
 import { formatRange, plural } from '@/utils/format';
-import { getStaysForMove, getStaysWithoutMove, describeGap } from '../utils/gap-fills';
+import { describeGap, describeMoveDay, getStaysForMove, getStaysWithoutMove } from '../utils/gap-fills';
 
 function Neighbour({ side, country }: { side: string; country: CountryCode | null }): ReactNode {
   return (
-    <Inline gap={8} grow>
+    <Inline gap={8} style={styles.shrink}>
       {country && <Flag code={country} size={26} />}
-      <Stack gap={0} grow>
+      <Stack gap={0} style={styles.shrink}>
         <Text variant="small">{side}</Text>
         <Text variant="bodyStrong">{country ? countryName(country) : 'No country'}</Text>
       </Stack>
@@ -56,14 +56,9 @@ export function GapCard({ range }: { range: DayRange }): ReactNode {
           <Text variant="detail">{length} with no record</Text>
         </Stack>
       </Inline>
-      <Inline gap={10}>
+      <Inline wrap align="flex-start" style={styles.neighbours}>
         <Neighbour side="Before" country={before} />
-        {gap.end < ledger.today && (
-          <>
-            <Icon name="arrow-forward" size={16} />
-            <Neighbour side="After" country={after} />
-          </>
-        )}
+        {gap.end < ledger.today && <Neighbour side="After" country={after} />}
       </Inline>
       <Stack gap={8}>
         {stayed[0] && (
@@ -95,10 +90,11 @@ export function GapCard({ range }: { range: DayRange }): ReactNode {
           />
         </Inline>
       </Stack>
-      {pickingMove && (
+      {pickingMove && before && after && (
         <DatePicker
-          label="The day you moved"
+          label={describeMoveDay(before, after, ledger.home)}
           value={undefined}
+          initialDay={gap.start}
           min={gap.start - 1}
           max={gap.end + 1}
           onPick={(day) => fill.run(getStaysForMove(gap, day))}
@@ -108,3 +104,8 @@ export function GapCard({ range }: { range: DayRange }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  neighbours: { columnGap: 28, rowGap: 8 },
+  shrink: { flexShrink: 1 },
+});

@@ -4,32 +4,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, CardHeader, EmptyState, Text } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
-import type { DayRecord, Ledger } from '@/features/days/types/day.types';
-import { claimableDaysOf, gapsOf } from '@/features/days/utils/ledger';
-import type { DayRange } from '@/utils/day';
+import type { Day } from '@/utils/day';
+import { listReviewItems, type ReviewItem } from '../utils/review-items';
 import { ClaimCard } from './ClaimCard';
 import { GapCard } from './GapCard';
 
-type Item = { key: string } & (
-  { kind: 'heading'; aside: string } | { kind: 'gap'; range: DayRange } | { kind: 'claim'; record: DayRecord }
-);
-
-function itemsOf(ledger: Ledger): Item[] {
-  const under = (key: string, aside: string, items: Item[]): Item[] =>
-    items.length > 0 ? [{ kind: 'heading', key, aside }, ...items.reverse()] : [];
-  const gaps = gapsOf(ledger).map((range): Item => ({ kind: 'gap', key: `gap ${range.start}`, range }));
-  const claims = claimableDaysOf(ledger).map((record): Item => ({
-    kind: 'claim',
-    key: `claim ${record.day}`,
-    record,
-  }));
-  return [
-    ...under('Gaps', 'Not counted until filled', gaps),
-    ...under('Days that may count', 'Yours to decide', claims),
-  ];
-}
-
-function renderItem({ item }: { item: Item }): ReactElement {
+function renderItem({ item }: { item: ReviewItem }): ReactElement {
   return (
     <View style={item.kind === 'heading' ? styles.heading : styles.card}>
       {item.kind === 'heading' && (
@@ -43,10 +23,10 @@ function renderItem({ item }: { item: Item }): ReactElement {
   );
 }
 
-/** Every gap and every claimable day, newest first. */
-export function ReviewList(): ReactNode {
+/** Every gap and claimable day. The gap that contains `selectedDay` comes first. */
+export function ReviewList({ selectedDay }: { selectedDay: Day | null }): ReactNode {
   const navigation = useNavigation();
-  const items = itemsOf(useLedger());
+  const items = listReviewItems(useLedger(), selectedDay);
   if (items.length === 0) {
     return (
       <EmptyState

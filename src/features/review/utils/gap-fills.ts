@@ -1,7 +1,8 @@
 import type { Ledger } from '@/features/days/types/day.types';
+import { isForeign } from '@/features/days/utils/foreign';
 import { recordOn } from '@/features/days/utils/ledger';
 import type { StayDraft } from '@/features/stays/services/stay.service';
-import type { CountryCode } from '@/utils/countries';
+import { countryInSentence, type CountryCode } from '@/utils/countries';
 import type { Day, DayRange } from '@/utils/day';
 
 /** A range of gap days, with the last country of the previous day and the first country of the next day. */
@@ -32,4 +33,11 @@ export function getStaysWithoutMove(gap: Gap): StayDraft[] {
   if (before && after && before !== after) return getStaysForMove(gap, end + 1);
   const country = before ?? after;
   return country ? [{ country, start, end }] : [];
+}
+
+/** Names the date to ask for, so that neither date of an overnight journey from or to `home` is counted as full. */
+export function describeMoveDay(before: CountryCode, after: CountryCode, home: CountryCode): string {
+  return isForeign(after, home)
+    ? `The day you reached ${countryInSentence(after)}`
+    : `The day you left ${countryInSentence(before)}`;
 }

@@ -57,7 +57,7 @@ export function TripList({ country, selectedId, header, onSelect }: Props): Reac
             leading={<GapTile size={34} />}
             title={plural(rangeLength(item.gap), 'gap day')}
             detail={formatRowDates(item.gap, today)}
-            onPress={() => navigation.navigate('Review')}
+            onPress={() => navigation.navigate('Review', { date: toIso(item.gap.start) })}
           />
         )}
       </CardSlice>
