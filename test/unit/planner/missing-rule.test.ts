@@ -1,4 +1,5 @@
 import { describeVerdict } from '@/features/planner/utils/describe-check';
+import { listDateOptions } from '@/features/planner/utils/describe-suggestions';
 import { findMissingRule } from '@/features/planner/utils/missing-rule';
 import { reviewPlans } from '@/features/planner/utils/plan-review';
 import { isWindowIncomplete } from '@/features/visas/utils/counted-trips';
@@ -30,6 +31,10 @@ test.each([
 
 test('150 days in Spain under a tax rule alone do not simply fit', () => {
   expect(describeVerdict(reviewTrip('ES', ['spain-tax']).review, ledger.today)).toBe('Fits tax limit');
+});
+
+test('a trip under a tax rule alone is not offered an extension', () => {
+  expect(listDateOptions(reviewTrip('TH', ['thailand-tax']).review, ledger.today)).toEqual([]);
 });
 
 // The 180-day window on June 29 starts on January 1, the first recorded day.

@@ -56,6 +56,15 @@ describe('from outside the area', () => {
     ]);
   });
 
+  test('a visit that starts on the last day of an overstay can last the full limit', () => {
+    const plans = [
+      createTrip('JP', '2025-03-01', '2025-03-10'),
+      createTrip('KR', '2025-03-10', '2025-03-10'),
+      createTrip('JP', '2025-03-10', '2025-03-20'),
+    ];
+    expect(reviewPlans(ledger, [{ ...japan, maxDays: 2 }], plans)[2].latestEnd).toBe(fromIso('2025-03-11'));
+  });
+
   test('adjacent trips to one country are one visit', () => {
     const plans = [
       createTrip('JP', '2025-03-01', '2025-04-30'),

@@ -1,13 +1,13 @@
 import type { RuleStatus } from '@/features/visas/types/status.types';
 import { areaInSentence } from '@/features/visas/utils/area';
 import { unitOf } from '@/features/visas/utils/describe-rule';
-import { isTaxRule } from '@/features/visas/utils/preset-matching';
 import type { Tone } from '@/theme/colors';
 import { countryInSentence } from '@/utils/countries';
 import type { Day } from '@/utils/day';
 import { formatDay, formatList, formatNumber, formatRange, plural } from '@/utils/format';
 import type { PlanCheck, RuleCheck, Verdict } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
+import { hasVisaCheck } from './plan-check';
 
 export const VERDICT_TONES: Record<Verdict, Tone> = {
   over: 'danger',
@@ -22,7 +22,8 @@ function describeDeparture(day: Day, today: Day): string {
   return day === today ? 'today' : `by ${formatDay(day, today)}`;
 }
 
-export function describeVerdict({ verdict, ruleChecks }: PlanCheck, today: Day): string {
+export function describeVerdict(planCheck: PlanCheck, today: Day): string {
+  const { verdict, ruleChecks } = planCheck;
   switch (verdict) {
     case 'over': {
       const getExcess = ({ peak, rule }: RuleCheck): number => peak - rule.maxDays;
@@ -38,7 +39,7 @@ export function describeVerdict({ verdict, ruleChecks }: PlanCheck, today: Day):
     case 'uncertain':
       return 'May not fit';
     case 'fits':
-      return ruleChecks.every(({ rule }) => isTaxRule(rule)) ? 'Fits tax limit' : 'Fits';
+      return hasVisaCheck(planCheck) ? 'Fits' : 'Fits tax limit';
     case 'no-rule':
       return 'No rule';
   }

@@ -1,6 +1,7 @@
 import { rangeLength, type Day, type DayRange } from '@/utils/day';
 import { formatDay, formatRange, plural } from '@/utils/format';
 import type { PlanReview } from '../types/check.types';
+import { hasVisaCheck } from './plan-check';
 
 /** New dates that the user can apply to a trip. */
 export interface DateOption extends DayRange {
@@ -24,10 +25,8 @@ export function describeLongestVersion({
   return `Longest that fits without leaving sooner: ${length}.`;
 }
 
-export function listDateOptions(
-  { plan, latestEnd, latestEndLeavingToday, laterStart }: PlanReview,
-  today: Day,
-): DateOption[] {
+export function listDateOptions(review: PlanReview, today: Day): DateOption[] {
+  const { plan, latestEnd, latestEndLeavingToday, laterStart } = review;
   const { start, end } = plan;
   const createEndOption = (newEnd: Day, condition = ''): DateOption => ({
     kind: newEnd < end ? 'shorten' : 'extend',
@@ -51,5 +50,5 @@ export function listDateOptions(
       detail: `Still ${plural(rangeLength(range), 'day')}, starting ${plural(laterStart - start, 'day')} later`,
     });
   }
-  return options;
+  return options.filter(({ kind }) => kind !== 'extend' || hasVisaCheck(review));
 }

@@ -2,9 +2,10 @@ import type { Ledger } from '@/features/days/types/day.types';
 import { isForeign } from '@/features/days/utils/foreign';
 import type { Preset, VisaRule } from '@/features/visas/types/rule.types';
 import { describePresets } from '@/features/visas/utils/describe-preset';
-import { findMissingPresets, isTaxRule } from '@/features/visas/utils/preset-matching';
+import { findMissingPresets } from '@/features/visas/utils/preset-matching';
 import { countryInSentence } from '@/utils/countries';
 import type { PlanCheck } from '../types/check.types';
+import { hasVisaCheck } from './plan-check';
 
 export interface MissingRule {
   title: string;
@@ -17,11 +18,12 @@ export interface MissingRule {
 export function findMissingRule(
   ledger: Ledger,
   rules: readonly VisaRule[],
-  { plan, ruleChecks }: PlanCheck,
+  check: PlanCheck,
 ): MissingRule | null {
+  const { plan } = check;
   if (!isForeign(plan.country, ledger.home)) return null;
   const presets = findMissingPresets(ledger, rules, plan.country);
-  const hasVisaRule = ruleChecks.some(({ rule }) => !isTaxRule(rule));
+  const hasVisaRule = hasVisaCheck(check);
   if (hasVisaRule && presets.length === 0) return null;
   const country = countryInSentence(plan.country);
   return {

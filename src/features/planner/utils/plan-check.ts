@@ -1,3 +1,4 @@
+import { isTaxRule } from '@/features/visas/utils/preset-matching';
 import type { PlanCheck, RuleCheck, Schedule, Verdict } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
 import {
@@ -60,6 +61,11 @@ export function getRuleVerdict(check: RuleCheck): Verdict {
   if (check.brokenPlans.length > 0) return 'breaks-later';
   if (check.mustLeaveEarly) return 'leave-early';
   return check.worstCasePeak > check.rule.maxDays ? 'uncertain' : 'fits';
+}
+
+/** False when only tax rules cover the trip, so that a stay within their limits could still be an overstay. */
+export function hasVisaCheck({ ruleChecks }: PlanCheck): boolean {
+  return ruleChecks.some(({ rule }) => !isTaxRule(rule));
 }
 
 /** `plan` must be an element of each schedule's `plans`. */

@@ -9,7 +9,8 @@ export function findLastDay({ start, end }: DayRange, predicate: (day: Day) => b
   let low = start;
   let high = end;
   while (low <= high) {
-    const middle = Math.floor((low + high) / 2);
+    // Rounding up tests `start` last. A one-day stay can fail alone, when it shares its date with an overstay.
+    const middle = Math.ceil((low + high) / 2);
     if (predicate(middle)) {
       lastMatch = middle;
       low = middle + 1;

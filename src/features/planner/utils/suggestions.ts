@@ -1,5 +1,6 @@
 import { findEarliestEntry, firstDayOverFrom } from '@/features/visas/utils/stay-limit';
 import { rangeLength, type Day } from '@/utils/day';
+import { memoize } from '@/utils/memoize';
 import type { PlanCheck, PlanSuggestions, Schedule } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
 import { checkPlan } from './plan-check';
@@ -28,13 +29,19 @@ function findLatestEndForRule({ schedule, departure }: Constraint, plan: Planned
   const minEnd = Math.max(plan.start, today);
   const nextStart = listLaterPlans(schedule, plan)[0]?.start ?? today + HORIZON_DAYS;
   const maxEnd = Math.min(nextStart, firstDayOverFrom(rule, [], minEnd));
-  const protectedPlans = listDependentPlans(schedule, plan, maxEnd).filter((later) =>
-    isWithinLimit(omitPlan(schedule, plan), later, today),
+  const dependentPlans = listDependentPlans(schedule, plan, maxEnd);
+  const isOverAnyway = memoize(
+    (later: PlannedTrip) => !isWithinLimit(omitPlan(schedule, plan), later, today),
   );
   const fitsThrough = (end: Day): boolean => {
     const candidate = { ...plan, end };
     const candidateSchedule = { ...schedule, plans: replacePlan(schedule.plans, candidate) };
-    return [candidate, ...protectedPlans].every((trip) => isWithinLimit(candidateSchedule, trip, departure));
+    return (
+      isWithinLimit(candidateSchedule, candidate, departure) &&
+      dependentPlans.every(
+        (later) => isWithinLimit(candidateSchedule, later, departure) || isOverAnyway(later),
+      )
+    );
   };
   // Most trips can last until the next one, which a single check confirms.
   if (maxEnd >= minEnd && fitsThrough(maxEnd)) return maxEnd;
