@@ -1,3 +1,6 @@
+// The widget library renders without React, so React Compiler must not add hooks to this file.
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { FlexWidget, SvgWidget, TextWidget, type HexColor } from 'react-native-android-widget';
 import { TONES, type ColorName, type Colors } from '@/theme/colors';
