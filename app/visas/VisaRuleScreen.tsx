@@ -44,14 +44,14 @@ function RuleDetail({ rule }: { rule: VisaRule }): ReactNode {
             <StatusNotices status={status} />
             {!status.inArea && <EarliestEntryCard status={status} />}
             <UsageChart status={status} forecast={forecast} />
-            {rule.active && (
-              <PlansCard reviews={reviews} defaultCountry={rule.zone ? undefined : rule.countryCodes[0]} />
-            )}
-            {rule.active && <RuleAlerts ruleId={rule.id} />}
           </>
         }
         right={
           <>
+            {rule.active && (
+              <PlansCard reviews={reviews} defaultCountry={rule.zone ? undefined : rule.countryCodes[0]} />
+            )}
+            {rule.active && <RuleAlerts ruleId={rule.id} />}
             <CountedTrips status={status} />
             <RuleFacts rule={rule} />
           </>

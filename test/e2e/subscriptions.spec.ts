@@ -1,6 +1,6 @@
 import { expectAccessible } from './support/accessibility';
 import { getButton, getText, openDeveloperPanel } from './support/actions';
-import { expect, test, visit } from './support/test';
+import { expect, follow, test, visit } from './support/test';
 
 const START_TRIAL = 'Start 3-month free trial';
 
@@ -37,20 +37,19 @@ test('an account that has used the trial is not offered it again', async ({ page
   await expect(getPlan(page, 'Plus')).toContainText('No trial');
 });
 
-for (const [mode, expectedTitle] of [
-  ['cancelled', 'Purchase canceled'],
-  ['refused', 'The store declined the purchase'],
-]) {
-  test(`a ${mode} purchase shows a message and can be retried`, async ({ page }) => {
-    await openPaywall(page, { mode });
-    await getButton(page, START_TRIAL).click();
-    await expect(page.getByRole('alert')).toContainText(expectedTitle);
+test('a purchase can be retried after it is cancelled or refused', async ({ page }) => {
+  await openPaywall(page, { mode: 'cancelled' });
+  await getButton(page, START_TRIAL).click();
+  await expect(page.getByRole('alert')).toContainText('Purchase canceled');
 
-    await setStoreMode(page, 'Working');
-    await getButton(page, START_TRIAL).click();
-    await expect(getText(page, 'Daymark Plus')).toBeVisible();
-  });
-}
+  await setStoreMode(page, 'Store refuses');
+  await getButton(page, START_TRIAL).click();
+  await expect(page.getByRole('alert')).toContainText('The store declined the purchase');
+
+  await setStoreMode(page, 'Working');
+  await getButton(page, START_TRIAL).click();
+  await expect(getText(page, 'Daymark Plus')).toBeVisible();
+});
 
 test('restoring unlocks a plan that the launch check could not verify', async ({ page }) => {
   await openPaywall(page, { tier: 'premium', mode: 'unreachable' });
@@ -58,6 +57,10 @@ test('restoring unlocks a plan that the launch check could not verify', async ({
   await setStoreMode(page, 'Working');
   await getButton(page, 'Restore purchases').click();
   await expect(getText(page, 'Daymark Premium')).toBeVisible();
+
+  await follow(page, '/plans');
+  await expect(page.getByRole('heading', { name: 'Your plan' })).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('restoring without a plan reports that there is none', async ({ page }) => {

@@ -49,3 +49,9 @@ test('a visit that began with the record says that earlier days are missing', ()
     'No record before Apr 1',
   ]);
 });
+
+test('gap days in the window are shown as unknown', () => {
+  expect(getCard('2025-02-01', [YEAR_AT_HOME, ['DE', '2025-01-04', '2025-02-01']]).notes).toEqual([
+    '2 unknown days',
+  ]);
+});

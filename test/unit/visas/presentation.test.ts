@@ -1,6 +1,11 @@
 import { buildChartData } from '@/features/visas/utils/chart-data';
 import { buildLinePath, createScale, listMonthTicks } from '@/features/visas/utils/chart-layout';
-import { describeOverstay, explainDeadline, summarizeStatus } from '@/features/visas/utils/describe-status';
+import {
+  describeOverstay,
+  describeWorstCase,
+  explainDeadline,
+  summarizeStatus,
+} from '@/features/visas/utils/describe-status';
 import { ruleStatus } from '@/features/visas/utils/rule-status';
 import { createLedger, createPresetRule, createRange } from '../../support/visa-fixtures';
 
@@ -40,6 +45,17 @@ describe('the status text', () => {
       headline: 'Leave today',
       detail: 'Leave before midnight. Tonight would be night 183.',
     });
+  });
+
+  test('gives the worst-case date for unknown days', () => {
+    // Day 90 from January 3 is April 2. January 1 and 2 are gaps.
+    const ledger = createLedger('2026-03-01', [
+      ['GB', '2025-12-01', '2025-12-31'],
+      ['FR', '2026-01-03', '2026-03-01'],
+    ]);
+    expect(describeWorstCase(ruleStatus(ledger, schengen))).toBe(
+      'If you spent them in the Schengen Area, your last safe day is Mar 31.',
+    );
   });
 
   test('does not assert an overstay that rests on presumed days', () => {

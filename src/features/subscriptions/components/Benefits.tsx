@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Icon, IconTile, Row, RowGroup, type IconName } from '@/components/ui';
 
 const BENEFITS: { icon: IconName; title: string; detail: string }[] = [
-  { icon: 'document-text-outline', title: 'Form 2555 pre-fill', detail: 'Physical presence or bona fide' },
-  { icon: 'notifications-outline', title: 'Visa alerts', detail: 'Warnings before a stay runs out' },
+  { icon: 'document-text-outline', title: 'Form 2555 pre-fill', detail: 'Your days, on the tax form' },
+  { icon: 'notifications-outline', title: 'Visa alerts', detail: 'Warnings before a limit' },
   { icon: 'grid-outline', title: 'Home-screen widgets', detail: 'Day count and visa deadlines' },
-  { icon: 'images-outline', title: 'Photo backfill', detail: 'Fill gaps from your camera roll' },
+  { icon: 'images-outline', title: 'Photo backfill', detail: 'Fill gaps from your photos' },
 ];
 
 export function Benefits(): ReactNode {

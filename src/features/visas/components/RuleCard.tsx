@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Flag, Icon, Inline, Pill, Stack, Text, type IconName } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
 import type { Tone } from '@/theme/colors';
+import { useTheme } from '@/theme/use-theme';
 import type { RuleStatus } from '../types/status.types';
 import { areaFlag } from '../utils/area';
 import { describeCard } from '../utils/describe-card';
@@ -19,6 +20,7 @@ const BADGE_ICONS: Partial<Record<Tone, IconName>> = {
 /** Summarizes a rule's status and links to its detail screen. */
 export function RuleCard({ status }: { status: RuleStatus }): ReactNode {
   const navigation = useNavigation();
+  const { layout } = useTheme();
   const { rule } = status;
   const { badge, notes, deadline } = describeCard(useLedger(), status);
   const tone = getStatusTone(status);
@@ -31,7 +33,7 @@ export function RuleCard({ status }: { status: RuleStatus }): ReactNode {
             <Text variant="label">{rule.name}</Text>
             <Text variant="detail">{describeUse(status)}</Text>
           </Stack>
-          <Pill label={badge} tone={tone} icon={BADGE_ICONS[tone]} />
+          <Pill label={badge} tone={tone} icon={layout === 'small' ? undefined : BADGE_ICONS[tone]} />
         </Inline>
       </Inline>
       <Stack gap={6}>

@@ -50,7 +50,8 @@ function createTodayBadge(scale: ChartScale, { today, used, inArea }: RuleStatus
       Math.min(Math.max(y, plot.top + 4), plot.top + plot.height - offsetY),
     );
   }
-  if (y - plot.top > 2 * offsetY) return positionLabel(scale, label, Math.max(x, minX), y - offsetY);
+  if (y - plot.top > height + MARKER_CLEARANCE)
+    return positionLabel(scale, label, Math.max(x, minX), y - offsetY);
   const belowX = inArea ? x + width / 2 : x - width / 2;
   return positionLabel(scale, label, Math.max(belowX, minX), y + offsetY);
 }

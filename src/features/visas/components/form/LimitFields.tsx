@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { NumberField, Section, Segments, Stack, Text } from '@/components/ui';
 import type { RuleFields, RuleKind } from '../../types/rule.types';
+import { unitOf } from '../../utils/describe-rule';
 import { FieldPair } from './FieldPair';
 import { MonthField } from './MonthField';
 
@@ -25,6 +26,7 @@ export function LimitFields({ control }: { control: Control<RuleFields> }): Reac
   const windowDays = useController({ control, name: 'windowDays', rules: { deps: 'maxDays' } });
   const startMonth = useController({ control, name: 'yearStartMonth', rules: { deps: 'yearStartDate' } });
   const startDate = useController({ control, name: 'yearStartDate' });
+  const counting = useWatch({ control, name: 'counting' });
 
   const renderNumberField = (
     label: string,
@@ -47,7 +49,7 @@ export function LimitFields({ control }: { control: Control<RuleFields> }): Reac
         <Text variant="detail">{KIND_HINTS[kind.value]}</Text>
         <FieldPair
           minWidth={FIELD_WIDTH}
-          first={renderNumberField('Limit in days', maxDays)}
+          first={renderNumberField(`Limit in ${unitOf({ counting })}s`, maxDays)}
           second={kind.value === 'rolling' && renderNumberField('Window in days', windowDays)}
         />
         {kind.value === 'yearly' && (
