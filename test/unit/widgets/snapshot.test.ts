@@ -135,6 +135,15 @@ test('with no days left outside the area, the visa pane is neutral and gives the
   });
 });
 
+test('an overstay in an area that the user has left does not hide the running deadline', async () => {
+  const stays = [
+    { country: 'DE', start: '2026-09-20', end: '2026-12-29' },
+    { country: 'JP', start: '2026-12-29', end: '2027-01-07' },
+  ];
+  const [entry] = getEntries(await openPaidApp({ stays, rules: [...SCHENGEN, { preset: 'japan' }] }));
+  expect(entry.visa).toMatchObject({ title: 'Japan', headline: '80 days left' });
+});
+
 test('the visa pane reports unknown days with the count', async () => {
   const app = await openPaidApp({
     stays: [{ country: 'DE', start: '2027-01-01', end: '2027-01-05' }],

@@ -7,7 +7,7 @@ import type { PlanFields, PlannedTrip } from '../types/plan.types';
 import { createPlanSchema } from '../utils/plan-schema';
 import { plannedTripsTable } from './tables';
 
-export interface PlannerState {
+interface PlannerState {
   /** Earliest first, past ones included. */
   plans: readonly PlannedTrip[];
 }

@@ -10,7 +10,7 @@ import { reviewPlan } from './plan-review';
 import { listUpcomingPlans } from './plans';
 import { getDefaultDeparture, isPlanInArea } from './schedule';
 
-export interface RuleOutlook {
+interface RuleOutlook {
   /** The trips in the rule's area, checked against that rule only. */
   reviews: PlanReview[];
   /** Undefined if no trip affects the rule. */

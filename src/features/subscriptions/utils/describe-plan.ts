@@ -6,7 +6,7 @@ import { formatDay } from '@/utils/format';
 import { paidUntil, type Standing } from './entitlement';
 import { monthsLater, PRODUCT_TIERS, TIER_NAMES } from './plans';
 
-export interface PlanWords {
+interface PlanWords {
   title: string;
   detail: string;
   badge: { label: string; tone: Tone } | null;

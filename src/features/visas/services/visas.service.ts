@@ -7,7 +7,7 @@ import { areaName } from '../utils/area';
 import { checked, ruleSchema } from '../utils/rule-schema';
 import { visaRulesTable } from './tables';
 
-export interface VisasState {
+interface VisasState {
   /** In the order of entry. */
   rules: readonly VisaRule[];
 }

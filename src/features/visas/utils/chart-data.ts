@@ -6,7 +6,7 @@ import { projectCurrentStay, projectItinerary, type ProjectedStay } from './proj
 import { dailyCounts } from './usage';
 
 /** A highlighted range of the chart. */
-export interface ChartBand extends DayRange {
+interface ChartBand extends DayRange {
   label: string;
   tone: Tone;
 }

@@ -5,7 +5,7 @@ import type { ChartData } from './chart-data';
 import { listCountTicks, listMonthTicks, removeOverlaps, type Box, type ChartScale } from './chart-layout';
 import { unitOf } from './describe-rule';
 
-export interface ChartLabel {
+interface ChartLabel {
   kind: 'tick' | 'annotation' | 'badge';
   text: string;
   color: ColorName;

@@ -8,7 +8,7 @@ import { usageIn } from './usage';
 import { nextCountable, windowOn } from './window';
 
 /** Consecutive used days in one country. */
-export interface CountedTrip extends DayRange {
+interface CountedTrip extends DayRange {
   /** Null for presumed days that have no country. */
   country: CountryCode | null;
   presumedDays: number;

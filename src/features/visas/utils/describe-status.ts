@@ -5,7 +5,7 @@ import { areaInSentence } from './area';
 import { describeDeadline, describeFirstDayOver, unitOf } from './describe-rule';
 import { findSourcePreset } from './preset-matching';
 
-export interface StatusSummary {
+interface StatusSummary {
   caption: string;
   headline: string;
   detail: string;

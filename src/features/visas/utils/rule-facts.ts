@@ -6,7 +6,7 @@ import { describeSource } from './describe-preset';
 import { describeLimit } from './describe-rule';
 import { findSourcePreset } from './preset-matching';
 
-export interface RuleFact {
+interface RuleFact {
   title: string;
   text: string;
 }

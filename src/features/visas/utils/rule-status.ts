@@ -10,7 +10,7 @@ import { standingOf, usageIn } from './usage';
 import { nextCountable, windowOn } from './window';
 
 /** A deadline this many days away, or fewer, is close. */
-export const CLOSE_DAYS = 14;
+const CLOSE_DAYS = 14;
 
 function urgencyOf(isOver: boolean, inArea: boolean, daysLeft: number): Urgency {
   if (isOver) return 'over';

@@ -99,9 +99,10 @@ function getDeadlineText(status: RuleStatus): Pick<WidgetVisa, 'detail' | 'date'
   return { detail: 'Last safe day', date: formatDay(status.lastSafeDay, status.today) };
 }
 
-/** Builds the pane for the most urgent active rule on `ledger.today`. */
+/** Builds the pane for the nearest running deadline on `ledger.today`, or else for the most urgent rule. */
 export function buildVisaPane(ledger: Ledger, rules: readonly VisaRule[]): WidgetVisa {
-  const [status] = activeStatuses(ledger, rules);
+  const statuses = activeStatuses(ledger, rules);
+  const status = statuses.find(({ inArea }) => inArea) ?? statuses[0];
   if (!status) return NO_RULE_PANE;
   const { rule } = status;
   const flag = areaFlag(rule);
