@@ -87,13 +87,15 @@ test('backup, delete-all and restore bring back the count, trips, rules and sett
   await expect(getText(page, 'Abroad since Jan 11, 2025')).toBeVisible();
 });
 
-test('Settings shows the date of the last backup', async ({ page }) => {
+test('Settings shows the date of the last confirmed backup', async ({ page }) => {
   await visit(page, '/settings', { history: HISTORY });
   await page.getByRole('button', { name: 'No backup yet' }).click();
   await expect(getStat(page, 'Stays', 1)).toBeVisible();
+  await downloadBackup(page);
+  await expect(getText(page, 'Did you save the file?')).toBeVisible();
   await expectAccessible(page);
 
-  await downloadBackup(page);
+  await getButton(page, 'Yes, it’s saved').click();
   await expect(getText(page, 'Dec 31, 2025')).toBeVisible();
   await getButton(page, 'Back').click();
 

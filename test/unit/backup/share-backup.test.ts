@@ -1,5 +1,5 @@
 import { readBackupTimestamps } from '@/features/backup/services/backup-timestamps';
-import { shareBackup } from '@/features/backup/services/share-backup';
+import { confirmBackup, shareBackup } from '@/features/backup/services/share-backup';
 import { DAY_MS } from '@/utils/day';
 import { openApp } from '../../support/app';
 import { createArchive, restoreArchive } from '../../support/backup/archives';
@@ -12,17 +12,26 @@ test('shares a ZIP named for the current date', async () => {
   expect(app.services.exports.shared).toMatchObject([{ name: 'daymark-backup-2026-03-04.zip' }]);
 });
 
-test('records the time of the backup', async () => {
-  const app = await openApp({ today: '2026-03-04' });
+test('records no time until the user confirms that the file is saved', async () => {
+  const app = await openApp();
   await shareBackup(app.core, app.services);
+  expect(await getLastBackupAt(app)).toBeNull();
+});
+
+test('a later confirmation records the time at which the backup was created', async () => {
+  const app = await openApp({ today: '2026-03-04' });
+  const createdAt = await shareBackup(app.core, app.services);
+  app.services.clock.instant += DAY_MS;
+  await confirmBackup(app.core, createdAt);
   expect(await getLastBackupAt(app)).toBe(Date.parse('2026-03-04T23:00:00Z'));
 });
 
-test('records no time when the file cannot be saved', async () => {
+test('keeps the previous backup when the new file cannot be saved', async () => {
   const app = await openApp();
+  await shareBackup(app.core, app.services);
   app.services.exports.diskIsFull = true;
   await expect(shareBackup(app.core, app.services)).rejects.toThrow();
-  expect(await getLastBackupAt(app)).toBeNull();
+  expect(app.services.exports.files.size).toBe(1);
 });
 
 test('keeps only the newest backup in the app’s storage', async () => {

@@ -2,7 +2,7 @@ import { parseTime } from '@/features/imports/utils/locations/parse-values';
 import { parseIso, toIso } from '@/utils/day';
 
 /** Converts between a stored value and its readable form in a backup file. */
-export interface Codec {
+interface Codec {
   encode(value: unknown): unknown;
   /** Never throws. Malformed input yields a value that fails schema validation. */
   decode(encoded: unknown): unknown;
