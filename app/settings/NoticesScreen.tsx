@@ -32,7 +32,7 @@ export function NoticesScreen(): ReactNode {
             <Row
               key={library.name}
               title={library.name}
-              value={library.licence}
+              detail={library.licence}
               style={styles.library}
               onPress={() => setOpen(library)}
             />

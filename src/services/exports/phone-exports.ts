@@ -18,7 +18,7 @@ async function save(name: string, bytes: Uint8Array): Promise<string> {
   const draft = (): File => new File(root(), 'draft');
   try {
     folder.create({ intermediates: true });
-    await draft().write(bytes);
+    draft().write(bytes);
     // Android writes with one call, which can stop short on a full disk without an error.
     if (draft().size !== bytes.length) throw new Error('The file was cut short.');
     await draft().move(new File(folder, name));

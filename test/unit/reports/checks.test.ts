@@ -120,3 +120,7 @@ describe('claimable days', () => {
     expect((await getChecks({ ...FERRY_CROSSING, today: '2026-01-05', stays })).claimableDays).toEqual([]);
   });
 });
+
+test('the warning before an export counts the gap days and the unanswered US visits', async () => {
+  expect(describeOmissions(getFiling(await openApp(EXPAT_2025), 2025))).toMatch(/2 gap days.*2 US visits/);
+});

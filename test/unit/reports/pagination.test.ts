@@ -21,3 +21,7 @@ test('prints every row exactly once', () => {
 test('keeps at least two rows on the page of the footnote', () => {
   expect(ROW_COUNTS.filter((rowCount) => countRowsPerPage(rowCount).at(-1) < 2)).toEqual([]);
 });
+
+test('omits the footnote of a table with no rows', () => {
+  expect(renderTable({ heading: 'Trips', columns: [], rows: [], footnote: 'A note.' }).fragments).toEqual([]);
+});

@@ -83,3 +83,8 @@ describe('date range', () => {
     expect(() => createTravelQuerySchema(fromIso('2025-12-31')).validateSync(query)).toThrow(message);
   });
 });
+
+test('the PDF lists the countries visited before the trips', async () => {
+  const html = renderTravelHtml(getTravelReport(await openApp(THREE_TRIPS)));
+  expect(html.match(/(?<=<h2>)[^<]+/g)).toEqual(['Countries visited', 'Trips']);
+});

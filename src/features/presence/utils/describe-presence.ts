@@ -7,7 +7,7 @@ import { isTodaySpoiled, presenceOf } from './presence';
 
 export type PresenceStage = 'not-started' | 'in-progress' | 'qualified' | 'closed';
 
-export interface PresenceWords {
+interface PresenceWords {
   stage: PresenceStage;
   headline: string;
   /** A sentence that `date`, when there is one, completes. */

@@ -11,7 +11,7 @@ export interface Period extends DayRange {
 }
 
 /** The day before the anniversary. A period that starts on February 29 ends on February 28. */
-export function periodEnd(start: Day): Day {
+function periodEnd(start: Day): Day {
   const { year, month, date } = partsOf(start);
   return dayOf(year + 1, month, date) - 1;
 }
@@ -22,7 +22,7 @@ export function earliestStart(day: Day): Day {
 }
 
 /** Entry N is the number of counted days among the ledger's first N. */
-export const runningCount = memoize((ledger: Ledger): Int32Array => {
+const runningCount = memoize((ledger: Ledger): Int32Array => {
   const counts = new Int32Array(ledger.days.length + 1);
   let total = 0;
   ledger.days.forEach((record, index) => {

@@ -5,7 +5,7 @@ import { memoize } from '@/utils/memoize';
 import { bestPeriod, countFullDays, earliestStart, REQUIRED_DAYS, type Period } from './period';
 
 /** The user's standing in the physical presence test. */
-export interface Presence {
+interface Presence {
   /** All counted days ever. */
   fullDays: number;
   best: Period | null;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Card, Inline, Section, Stack, Text } from '@/components/ui';
+import { Card, Inline, Section, Text } from '@/components/ui';
 import type { Filing } from '../types/filing.types';
 import { explainExclusion } from '../utils/describe-filing';
 import { DISPLAY_FORMAT, listExclusionLines } from '../utils/form-lines';
@@ -22,12 +22,12 @@ export function ExclusionSection({ filing }: { filing: Filing }): ReactNode {
             <Text variant="bodyStrong" color="accent">
               {line}
             </Text>
-            <Stack grow>
+            <Inline gap={2} grow spread wrap>
               <Text>{label}</Text>
-            </Stack>
-            <Text variant="label" maxFontSizeMultiplier={1.3}>
-              {value || '–'}
-            </Text>
+              <Text variant="label" maxFontSizeMultiplier={1.3}>
+                {value || '–'}
+              </Text>
+            </Inline>
           </Inline>
         ))}
       </Card>

@@ -13,7 +13,7 @@ export function LoadStatus({ subject, error, onRetry }: Props): ReactNode {
   if (error === undefined) return <Loading label={`Loading your ${subject}`} />;
   return (
     <Banner tone="danger" title={`Your ${subject} couldn’t be read`} message="Nothing was changed.">
-      <Button label="Try again" variant="secondary" onPress={onRetry} />
+      <Button label="Try again" icon="refresh" variant="secondary" grow onPress={onRetry} />
     </Banner>
   );
 }

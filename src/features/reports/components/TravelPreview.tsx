@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Card, CardHeader, GapTile, Row, RowGroup, Stats, Text } from '@/components/ui';
-import { countryInSentence } from '@/utils/countries';
+import { countryInSentence, countryName } from '@/utils/countries';
 import { formatDay, formatRange, plural } from '@/utils/format';
 import { formatAbsenceCountries, type Absence } from '../utils/absences';
 import { countGapDays } from '../utils/coverage';
@@ -29,7 +29,7 @@ function renderAbsenceRow(absence: Absence): ReactNode {
     <Row
       key={String(absence.departureDay)}
       testID="report-absence"
-      icon="airplane-outline"
+
       title={formatAbsenceDates(absence)}
       detail={describeAbsence(absence)}
       trailing={<DayCount count={absence.wholeDays} />}
@@ -59,7 +59,7 @@ export function TravelPreview({ report }: { report: TravelReport | null }): Reac
       </Card>
     );
   }
-  const { query, trips, absences } = report;
+  const { query, trips, absences, totals } = report;
   const gapDayCount = countGapDays(report);
   const note = getPreviewNote(report);
   const isTotalClipped = report.wholeDaysAway < absences.reduce((sum, { wholeDays }) => sum + wholeDays, 0);
@@ -68,6 +68,9 @@ export function TravelPreview({ report }: { report: TravelReport | null }): Reac
       <Card>
         <CardHeader caption="Preview" />
         <Stats items={getTravelFigures(report)} />
+        {query.layout === 'trips' && totals.length > 0 && (
+          <Text selectable>{totals.map(({ country }) => countryName(country)).join(', ')}</Text>
+        )}
         {isTotalClipped && (
           <Text variant="detail">The total counts only these dates. Each absence is listed whole.</Text>
         )}

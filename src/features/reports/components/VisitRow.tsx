@@ -34,7 +34,7 @@ export function VisitRow({
         leading={leading}
         title={title}
         detail={dates}
-        trailing={<DayCount count={visit.foreignDays} unit="full day" />}
+        trailing={<DayCount count={visit.foreignDays} />}
       />
     );
   }

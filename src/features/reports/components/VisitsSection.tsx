@@ -14,7 +14,9 @@ export function VisitsSection({ filing, onSave }: { filing: Filing; onSave: Save
     <Section
       caption={isPresence ? 'Travel in the period' : 'Visits to the US'}
       aside={`Line ${VISIT_TABLES[filing.test].line}`}
-      footnote={isPresence ? 'Dates are the whole trip’s. Days are those inside the period.' : undefined}
+      footnote={
+        isPresence ? 'Dates are the whole trip’s. Days are its full days inside the period.' : undefined
+      }
     >
       <RowGroup>
         {filing.visits.map((visit) => (

@@ -20,13 +20,13 @@ export const COUNTING_CLAUSES: readonly Clause[] = [
     title: 'Flights and ferries',
     paragraphs: [
       'A country reaches 12 nautical miles from its coast. Beyond that, you are in international waters or airspace. A country you only fly over is not a visit.',
-      'The IRS lets a crossing of under 24 hours between two foreign places count. Daymark leaves such a day out and lists it for review, where you can claim it.',
+      'The IRS lets a crossing of under 24 hours between two foreign places count. Daymark leaves such a day out and lists it for review, where you can claim it. The same goes for the evening of a flight home, in case it left after midnight.',
     ],
   },
   {
     title: 'Days with no record',
     paragraphs: [
-      'When your phone was quiet for up to 35 days, and you were in the same foreign country before and after, those days are assumed to be there and they count.',
+      'When your phone was quiet for up to 35 days, and it placed you in the same foreign country before and after, those days are assumed to be there and they count.',
       'Any other day with no record is a gap. It doesn’t count until you fill it with a stay, an import or photos.',
     ],
   },

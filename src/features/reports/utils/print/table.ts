@@ -79,7 +79,7 @@ export function renderTable({ heading, columns, rows, isDense, footnote }: Table
   const header = renderRow('th', headerCells, HEADER_ROW);
   const columnTags = columns.map(({ width = remainingWidth }) => `<col style="width:${width}px">`).join('');
   const fragments = rows.map((cells) => renderRow('td', cells, isDense ? DENSE_ROW : ROW));
-  if (footnote) fragments.push(renderFootnote(footnote, columns.length));
+  if (footnote && rows.length > 0) fragments.push(renderFootnote(footnote, columns.length));
   return {
     fragments,
     cssRules: buildFlagRules(rows),

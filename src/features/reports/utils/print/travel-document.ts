@@ -14,9 +14,13 @@ function createCountryCell(country: CountryCode): Cell {
   return { text: countryName(country), flag: country };
 }
 
+const TRIPS_FOOTNOTE =
+  'A trip counts its first and last day, so a travel day is in two trips. A trip that runs past either end of these dates is shown whole.';
+
 export function renderTripTable(heading: string, trips: readonly Trip[]): Block {
   return renderTable({
     heading,
+    footnote: TRIPS_FOOTNOTE,
     columns: [
       { label: 'Country' },
       { label: 'First day', width: 130 },
@@ -37,15 +41,6 @@ export function renderGapNote(coverage: Coverage, detail: string): Block[] {
   if (coverage.gaps.length === 0) return [];
   const message = `There is no record for ${plural(countGapDays(coverage), 'day')}. ${detail}`;
   return [renderNote('warning', 'Gaps present', message)];
-}
-
-function renderTrips({ trips }: TravelReport): Block[] {
-  return [
-    renderCaption(
-      'A trip counts its first and last day, so a travel day is in two trips. A trip that runs past either end of these dates is shown whole.',
-    ),
-    renderTripTable('Trips', trips),
-  ];
 }
 
 function renderAbsences({ absences, query, isUpToDate }: TravelReport): Block[] {
@@ -116,8 +111,9 @@ export function renderTravelHtml(report: TravelReport): string {
             ),
           ]
         : []),
-      ...(query.layout === 'trips' ? renderTrips(report) : renderAbsences(report)),
-      renderCountryTotals(report),
+      ...(query.layout === 'trips'
+        ? [renderCountryTotals(report), renderTripTable('Trips', report.trips)]
+        : [...renderAbsences(report), renderCountryTotals(report)]),
       renderTable({
         heading: 'Gaps in the record',
         columns: [{ label: 'Dates' }, { label: 'Days', width: 80, alignRight: true }],
