@@ -65,6 +65,13 @@ describe('deleting the points of a thinned batch', () => {
     expect(getRecord(app, JUNE_2)).toMatchObject({ isGap: true, pointCount: 0 });
   });
 
+  test('persists after the day is reverted', async () => {
+    await deleteAllPoints();
+    await revertDay(app.core, JUNE_2);
+    await app.capture(batch);
+    expect(getRecord(app, JUNE_2)).toMatchObject({ isGap: true, pointCount: 0 });
+  });
+
   test('can be undone', async () => {
     const expected = app.ledger();
     const undo = await deleteAllPoints();

@@ -43,7 +43,7 @@ export function DayCorrections({ editor, day }: { editor: DayEditor; day: Day })
             onPress={() => change({ deletePoints: points })}
           />
         )}
-        {editor.isEdited && (
+        {editor.isRevertible && (
           <Row
             icon="arrow-undo-outline"
             title="Revert to recorded"

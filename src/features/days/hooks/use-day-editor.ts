@@ -3,7 +3,7 @@ import { showToast, useAction } from '@/components/ui';
 import type { Action } from '@/components/ui/use-action';
 import { useAsync } from '@/hooks/use-async';
 import type { Day } from '@/utils/day';
-import { editDay, isEdited, readDayEdit, revertDay, type DayChange } from '../services/day-edit.service';
+import { editDay, isRevertible, readDayEdit, revertDay, type DayChange } from '../services/day-edit.service';
 import { readPoints } from '../services/points';
 import type { DayRecord } from '../types/day.types';
 import type { Undo } from '../types/edit.types';
@@ -18,7 +18,7 @@ export interface DayEditor {
   pointsFailed: boolean;
   reloadPoints: () => void;
   /** The day has a saved edit that can be reverted. */
-  isEdited: boolean;
+  isRevertible: boolean;
   /** What the user has changed and not yet saved. */
   draft: DayChange;
   isDirty: boolean;
@@ -69,7 +69,7 @@ export function useDayEditor(day: Day): DayEditor {
     points: stored?.points.filter((point) => !deleted.has(pointKey(point))) ?? [],
     pointsFailed: error !== undefined,
     reloadPoints: reload,
-    isEdited: stored !== undefined && isEdited(stored.edit),
+    isRevertible: stored !== undefined && isRevertible(stored.edit),
     draft,
     isDirty: Object.keys(draft).length > 0,
     change,

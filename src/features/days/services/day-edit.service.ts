@@ -20,8 +20,9 @@ function blankEdit(day: Day): DayEdit {
   return { day, overrideCountry: null, overriddenAt: null, inTransit: null, claimed: false, deletions: [] };
 }
 
-export function isEdited({ overrideCountry, inTransit, claimed, deletions }: DayEdit): boolean {
-  return overrideCountry !== null || inTransit !== null || claimed || deletions.length > 0;
+/** Whether `revertDay` would change the edit. */
+export function isRevertible({ overrideCountry, inTransit, claimed }: DayEdit): boolean {
+  return overrideCountry !== null || inTransit !== null || claimed;
 }
 
 export async function readDayEdit(sql: Sql, day: Day): Promise<DayEdit> {
@@ -29,8 +30,8 @@ export async function readDayEdit(sql: Sql, day: Day): Promise<DayEdit> {
   return edit ?? blankEdit(day);
 }
 
-async function writeDayEdit(sql: Sql, edit: DayEdit): Promise<void> {
-  if (isEdited(edit)) await dayEditsTable.insert(sql, [edit], 'REPLACE');
+export async function writeDayEdit(sql: Sql, edit: DayEdit): Promise<void> {
+  if (isRevertible(edit) || edit.deletions.length > 0) await dayEditsTable.insert(sql, [edit], 'REPLACE');
   else await dayEditsTable.remove(sql, 'WHERE day = ?', [edit.day]);
 }
 
@@ -84,7 +85,7 @@ export async function editDay(
 export async function revertDay({ journal }: Core, day: Day): Promise<Undo> {
   const before = await journal.change(async (sql) => {
     const saved = await readDayEdit(sql, day);
-    await writeDayEdit(sql, blankEdit(day));
+    await writeDayEdit(sql, { ...blankEdit(day), deletions: saved.deletions });
     return saved;
   });
   return () => journal.change((sql) => writeDayEdit(sql, before));

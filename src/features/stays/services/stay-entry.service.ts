@@ -1,6 +1,5 @@
 import type { Work } from '@/db/database';
-import { isEdited, readDayEdit } from '@/features/days/services/day-edit.service';
-import { dayEditsTable } from '@/features/days/services/tables';
+import { readDayEdit, writeDayEdit } from '@/features/days/services/day-edit.service';
 import type { Core } from '@/features/days/types/core.types';
 import type { Ledger } from '@/features/days/types/day.types';
 import type { Stay, Undo } from '@/features/days/types/edit.types';
@@ -68,13 +67,8 @@ async function markInTransit(sql: Sql, day: Day): Promise<Reversal[]> {
     if (coveringStays.some(({ transitDays }) => transitDays.includes(day))) return [];
     return [await updateStay(sql, stay, { transitDays: [...stay.transitDays, day] })];
   }
-  await dayEditsTable.insert(sql, [{ ...edit, inTransit: true }], 'REPLACE');
-  return [
-    (later) =>
-      isEdited(edit)
-        ? dayEditsTable.insert(later, [edit], 'REPLACE')
-        : dayEditsTable.remove(later, 'WHERE day = ?', [day]),
-  ];
+  await writeDayEdit(sql, { ...edit, inTransit: true });
+  return [(undoSql) => writeDayEdit(undoSql, edit)];
 }
 
 function writing(core: Core, entry: StayEntry, boxes: readonly TransitBox[], saved?: Stay): Work<Reversal[]> {
