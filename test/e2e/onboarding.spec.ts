@@ -21,6 +21,7 @@ test('acceptance check 1: with location denied, Timeline shows the empty state a
   await openTab(page, 'Timeline');
   await expect(getText(page, 'No travel recorded yet')).toBeVisible();
   await expect(getButton(page, 'Add a stay')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('accepting both prompts leads through accessible steps to the current country on Home', async ({
