@@ -20,20 +20,20 @@ const BADGE_ICONS: Partial<Record<Tone, IconName>> = {
 /** Summarizes a rule's status and links to its detail screen. */
 export function RuleCard({ status }: { status: RuleStatus }): ReactNode {
   const navigation = useNavigation();
-  const { layout } = useTheme();
+  const isNarrow = useTheme().layout === 'small';
   const { rule } = status;
   const { badge, notes, deadline } = describeCard(useLedger(), status);
   const tone = getStatusTone(status);
   return (
     <Card testID="rule" onPress={() => navigation.navigate('VisaRule', { id: rule.id })}>
       <Inline>
-        <Flag code={areaFlag(rule)} size={40} />
+        <Flag code={areaFlag(rule)} size={isNarrow ? 28 : 40} />
         <Inline gap={6} grow spread wrap>
           <Stack gap={1} style={styles.shrink}>
             <Text variant="label">{rule.name}</Text>
             <Text variant="detail">{describeUse(status)}</Text>
           </Stack>
-          <Pill label={badge} tone={tone} icon={layout === 'small' ? undefined : BADGE_ICONS[tone]} />
+          <Pill label={badge} tone={tone} icon={isNarrow ? undefined : BADGE_ICONS[tone]} />
         </Inline>
       </Inline>
       <Stack gap={6}>
