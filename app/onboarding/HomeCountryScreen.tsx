@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { Button, CountryField, DateField, Stack, Text, useAction } from '@/components/ui';
+import { Button, ControlledDateField, CountryField, Stack, Text, useAction } from '@/components/ui';
 import { useSetting, useSettingsService } from '@/features/settings/hooks/use-settings';
 import { settingsSchema } from '@/features/settings/utils/settings-schema';
 import { HomeScene } from './scenes/HomeScene';
@@ -45,19 +45,11 @@ export function HomeCountryScreen(): ReactNode {
             />
           )}
         />
-        <Controller
+        <ControlledDateField
           control={control}
           name="taxHomeStart"
-          render={({ field, fieldState }) => (
-            <DateField
-              label="Tax home abroad since (optional)"
-              hint="When your work moved abroad. Earlier days won’t count."
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-              onBlur={field.onBlur}
-            />
-          )}
+          label="Tax home abroad since (optional)"
+          hint="When your work moved abroad. Earlier days won’t count."
         />
       </Stack>
     </StepFrame>

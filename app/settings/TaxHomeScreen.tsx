@@ -1,12 +1,12 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState } from 'react-hook-form';
 import { object } from 'yup';
 import {
   BackHeader,
   Button,
   Card,
-  DateField,
+  ControlledDateField,
   IconTile,
   LeaveGuard,
   Screen,
@@ -51,19 +51,11 @@ export function TaxHomeScreen(): ReactNode {
         message="Your tax home is where you mainly work. Days before it moved abroad don’t count toward 330."
       />
       <Card>
-        <Controller
+        <ControlledDateField
           control={control}
           name="start"
-          render={({ field, fieldState }) => (
-            <DateField
-              label="Tax home abroad since"
-              hint="Leave this empty to count every day abroad. Visa days are not affected."
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-              onBlur={field.onBlur}
-            />
-          )}
+          label="Tax home abroad since"
+          hint="Leave this empty to count every day abroad. Visa days are not affected."
         />
         {saved !== null && (
           <Button label="Remove the date" variant="secondary" onPress={() => save.run(null)} />

@@ -2,7 +2,7 @@ import type { Sql } from '@/services/sqlite/sqlite.types';
 import { defineTable } from './table';
 
 /** Bookkeeping that belongs to this installation. A backup leaves it out. */
-export const localStateTable = defineTable<{ key: string; value: unknown }>('local_state', {
+const localStateTable = defineTable<{ key: string; value: unknown }>('local_state', {
   key: 'plain',
   value: 'json',
 });

@@ -12,7 +12,7 @@ export const FIXTURE_DIRECTORY = join(__dirname, '../fixtures/imports');
 
 export const readFixture = (name) => readFileSync(join(FIXTURE_DIRECTORY, name), 'utf8');
 
-export const formatStay = ({ country, start, end }) => `${country} ${toIso(start)} ${toIso(end)}`;
+const formatStay = ({ country, start, end }) => `${country} ${toIso(start)} ${toIso(end)}`;
 
 export const listTrips = (app) => tripsOf(app.ledger()).map(formatStay);
 

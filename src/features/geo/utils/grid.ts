@@ -5,7 +5,7 @@
 export const GRID_SIZE = 512;
 export const CELL_SHIFT = 13;
 export const CELL_UNITS = 1 << CELL_SHIFT;
-export const GRID_UNITS = GRID_SIZE * CELL_UNITS;
+const GRID_UNITS = GRID_SIZE * CELL_UNITS;
 
 // The source's tiles stop just short of the poles and the antimeridian, and the cells must match them.
 export const LON_LIMIT = 179.9999;

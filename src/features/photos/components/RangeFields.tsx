@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Controller, type Control } from 'react-hook-form';
-import { useWindowDimensions, View, type ViewProps } from 'react-native';
-import { DateField, Inline } from '@/components/ui';
+import type { Control } from 'react-hook-form';
+import { View, type ViewProps } from 'react-native';
+import { ControlledDateField, DATE_FIELD_WIDTH, FieldPair } from '@/components/ui';
 import { useTheme } from '@/theme/use-theme';
 import type { Day, DayRange } from '@/utils/day';
 
@@ -10,36 +10,23 @@ interface Props extends Pick<ViewProps, 'onLayout'> {
   today: Day;
 }
 
-const FIELD_WIDTH = 168;
-const FIELDS = [
-  { name: 'start', label: 'First day' },
-  { name: 'end', label: 'Last day' },
-] as const;
-
 export function RangeFields({ control, today, onLayout }: Props): ReactNode {
   const { sizes } = useTheme();
-  const { fontScale } = useWindowDimensions();
   return (
-    <Inline wrap align="flex-start" style={{ padding: sizes.cardPadding }} onLayout={onLayout}>
-      {FIELDS.map(({ name, label }) => (
-        <View key={name} style={{ flexGrow: 1, flexShrink: 1, flexBasis: FIELD_WIDTH * fontScale }}>
-          <Controller
+    <View style={{ padding: sizes.cardPadding }} onLayout={onLayout}>
+      <FieldPair
+        minWidth={DATE_FIELD_WIDTH}
+        first={
+          <ControlledDateField
             control={control}
-            name={name}
-            rules={{ deps: ['end'] }}
-            render={({ field, fieldState }) => (
-              <DateField
-                label={label}
-                max={today}
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-                onBlur={field.onBlur}
-              />
-            )}
+            name="start"
+            rules={{ deps: 'end' }}
+            label="First day"
+            max={today}
           />
-        </View>
-      ))}
-    </Inline>
+        }
+        second={<ControlledDateField control={control} name="end" label="Last day" max={today} />}
+      />
+    </View>
   );
 }

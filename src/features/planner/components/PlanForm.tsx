@@ -4,7 +4,10 @@ import { useController, useForm, useFormState, useWatch } from 'react-hook-form'
 import {
   BackHeader,
   Button,
+  ControlledDateField,
   CountryField,
+  DATE_FIELD_WIDTH,
+  FieldPair,
   IconButton,
   LeaveGuard,
   Screen,
@@ -13,8 +16,6 @@ import {
   useAction,
 } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
-import { ControlledDateField, DATE_FIELD_WIDTH } from '@/features/visas/components/form/ControlledDateField';
-import { FieldPair } from '@/features/visas/components/form/FieldPair';
 import type { DayRange } from '@/utils/day';
 import { usePlannerService, usePlans } from '../hooks/use-planner';
 import type { PlanFields } from '../types/plan.types';

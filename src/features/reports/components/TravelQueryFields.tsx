@@ -1,20 +1,24 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Chip, CountryField, Inline, Segments } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import {
+  Chip,
+  ControlledDateField,
+  CountryField,
+  DATE_FIELD_WIDTH,
+  FieldPair,
+  Inline,
+  Segments,
+} from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
 import type { DayRange } from '@/utils/day';
 import type { TravelQuery } from '../types/report.types';
 import { listRangeShortcuts } from '../utils/travel-report';
-import { ControlledDateField } from './ControlledDateField';
 
 const LAYOUT_OPTIONS = [
   { value: 'trips', label: 'Trips' },
   { value: 'absences', label: 'Absences' },
 ] as const;
-
-/** The minimum width of a date field at a font scale of 1. */
-const MIN_DATE_WIDTH = 168;
 
 export function TravelQueryFields({ control }: { control: Control<TravelQuery> }): ReactNode {
   const ledger = useLedger();
@@ -22,11 +26,6 @@ export function TravelQueryFields({ control }: { control: Control<TravelQuery> }
   const baseCountry = useController({ control, name: 'baseCountry' }).field;
   const start = useController({ control, name: 'start', rules: { deps: 'end' } });
   const end = useController({ control, name: 'end' });
-  const dateStyle = {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: MIN_DATE_WIDTH * useWindowDimensions().fontScale,
-  };
 
   function setRange(range: DayRange): void {
     start.field.onChange(range.start);
@@ -56,14 +55,19 @@ export function TravelQueryFields({ control }: { control: Control<TravelQuery> }
           </View>
         ))}
       </Inline>
-      <Inline align="flex-start" wrap>
-        <View style={dateStyle}>
-          <ControlledDateField label="First day" controller={start} max={ledger.today} />
-        </View>
-        <View style={dateStyle}>
-          <ControlledDateField label="Last day" controller={end} max={ledger.today} />
-        </View>
-      </Inline>
+      <FieldPair
+        minWidth={DATE_FIELD_WIDTH}
+        first={
+          <ControlledDateField
+            control={control}
+            name="start"
+            rules={{ deps: 'end' }}
+            label="First day"
+            max={ledger.today}
+          />
+        }
+        second={<ControlledDateField control={control} name="end" label="Last day" max={ledger.today} />}
+      />
     </>
   );
 }

@@ -2,8 +2,16 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip, ChoiceRow, CountryField, Inline, RowGroup, Stack, Text } from '@/components/ui';
-import { ControlledDateField } from '../components/ControlledDateField';
+import {
+  Chip,
+  ChoiceRow,
+  ControlledDateField,
+  CountryField,
+  Inline,
+  RowGroup,
+  Stack,
+  Text,
+} from '@/components/ui';
 import type { SaveAnswers } from '../hooks/use-filing';
 import type { ResidenceFiling } from '../types/filing.types';
 import { HOUSING_KINDS } from '../types/tax.types';
@@ -33,9 +41,7 @@ export function ResidenceSheet({ filing: { residence, ledger, year }, onSave, on
   });
   const { control } = form;
   const country = useController({ control, name: 'country' });
-  const start = useController({ control, name: 'start', rules: { deps: 'end' } });
   const isOngoing = useController({ control, name: 'isOngoing' }).field;
-  const end = useController({ control, name: 'end' });
   const housing = useController({ control, name: 'housing' });
 
   function saveResidence(values: ResidenceFields): Promise<boolean> {
@@ -62,7 +68,13 @@ export function ResidenceSheet({ filing: { residence, ledger, year }, onSave, on
         suggested={suggestedCountries}
         onChange={country.field.onChange}
       />
-      <ControlledDateField label="Residence began" controller={start} max={ledger.today} />
+      <ControlledDateField
+        label="Residence began"
+        control={control}
+        name="start"
+        rules={{ deps: 'end' }}
+        max={ledger.today}
+      />
       <RowGroup>
         <ChoiceRow
           kind="switch"
@@ -73,7 +85,7 @@ export function ResidenceSheet({ filing: { residence, ledger, year }, onSave, on
         />
       </RowGroup>
       {!isOngoing.value && (
-        <ControlledDateField label="Residence ended" controller={end} max={ledger.today} />
+        <ControlledDateField label="Residence ended" control={control} name="end" max={ledger.today} />
       )}
       <Stack gap={6}>
         <Text variant="bodyStrong">Kind of home</Text>

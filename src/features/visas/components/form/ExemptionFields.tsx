@@ -1,10 +1,18 @@
 import type { ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
-import { Button, Card, CardHeader, IconButton, Section, Stack } from '@/components/ui';
+import {
+  Button,
+  Card,
+  CardHeader,
+  ControlledDateField,
+  DATE_FIELD_WIDTH,
+  FieldPair,
+  IconButton,
+  Section,
+  Stack,
+} from '@/components/ui';
 import type { DayRange } from '@/utils/day';
 import type { RuleFields } from '../../types/rule.types';
-import { ControlledDateField, DATE_FIELD_WIDTH } from './ControlledDateField';
-import { FieldPair } from './FieldPair';
 
 /** The dates start empty, so that no day is exempt by default. The schema requires both on submit. */
 const EMPTY_PERIOD = {} as DayRange;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { NumberField, Section, Segments, Stack, Text } from '@/components/ui';
+import { FieldPair, NumberField, Section, Segments, Stack, Text } from '@/components/ui';
 import type { RuleFields, RuleKind } from '../../types/rule.types';
 import { unitOf } from '../../utils/describe-rule';
-import { FieldPair } from './FieldPair';
 import { MonthField } from './MonthField';
 
 const FIELD_WIDTH = 140;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Inline } from '@/components/ui';
+import { Inline } from './Layout';
 
 interface Props {
   /** The width that each field needs at a font scale of 1. */

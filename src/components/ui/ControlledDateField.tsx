@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues, type UseControllerProps } from 'react-hook-form';
-import { DateField } from '@/components/ui';
 import type { Day } from '@/utils/day';
+import { DateField } from './DateField';
 
 /** Fits "May 28, 2025" and the calendar button. */
 export const DATE_FIELD_WIDTH = 168;
@@ -10,6 +10,7 @@ interface Props<Values extends FieldValues> extends UseControllerProps<Values> {
   label: string;
   hint?: string;
   min?: Day;
+  max?: Day;
 }
 
 /** Binds a `DateField` to a form. An empty or newly edited field hides its error until blur or submit. */
@@ -17,6 +18,7 @@ export function ControlledDateField<Values extends FieldValues>({
   label,
   hint,
   min,
+  max,
   ...controller
 }: Props<Values>): ReactNode {
   const { field, fieldState, formState } = useController(controller);
@@ -27,6 +29,7 @@ export function ControlledDateField<Values extends FieldValues>({
       label={label}
       hint={hint}
       min={min}
+      max={max}
       value={field.value}
       error={showsError ? fieldState.error?.message : undefined}
       onChange={field.onChange}
