@@ -3,16 +3,43 @@ import { delimiter, join } from 'node:path';
 import type { LaunchOptions, Page } from '@playwright/test';
 import type { Scenario } from '../dev/scenario/scenario.types';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const DISABLED_FEATURES = [
+  // Each of these starts an extra renderer process for every browser context.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  // `--disable-features` replaces Playwright's own list, so its network and input entries are repeated.
+  'AimEnabled',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+const LAUNCH_ARGUMENTS = [
+  '--disable-gpu',
+  '--disable-quic',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  // A test page is closed before optimizing compilers recover their cost.
+  '--js-flags=--no-turbofan --no-maglev',
+];
 
 /** The browser named by `CHROMIUM_PATH`, or else the one on the PATH. */
 export function chromiumOptions(): LaunchOptions {
   const onPath = String(process.env.PATH)
     .split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
   if (!executablePath) throw new Error('Chromium was not found. Put it on the PATH, or set CHROMIUM_PATH.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return { executablePath, args: LAUNCH_ARGUMENTS };
 }
 
 export interface Visit {
