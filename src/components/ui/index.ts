@@ -9,6 +9,7 @@ export { CountryField } from './CountryField';
 export { CountryPicker } from './CountryPicker';
 export { DateField } from './DateField';
 export { DatePicker } from './DatePicker';
+export { DateRangeFields } from './DateRangeFields';
 export { EmptyState, Loading } from './EmptyState';
 export { FieldPair } from './FieldPair';
 export { Flag } from './Flag';

@@ -1,15 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import {
-  Chip,
-  ControlledDateField,
-  CountryField,
-  DATE_FIELD_WIDTH,
-  FieldPair,
-  Inline,
-  Segments,
-} from '@/components/ui';
+import { Chip, CountryField, DateRangeFields, Inline, Segments } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
 import type { DayRange } from '@/utils/day';
 import type { TravelQuery } from '../types/report.types';
@@ -55,19 +47,7 @@ export function TravelQueryFields({ control }: { control: Control<TravelQuery> }
           </View>
         ))}
       </Inline>
-      <FieldPair
-        minWidth={DATE_FIELD_WIDTH}
-        first={
-          <ControlledDateField
-            control={control}
-            name="start"
-            rules={{ deps: 'end' }}
-            label="First day"
-            max={ledger.today}
-          />
-        }
-        second={<ControlledDateField control={control} name="end" label="Last day" max={ledger.today} />}
-      />
+      <DateRangeFields control={control} max={ledger.today} />
     </>
   );
 }

@@ -1,13 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import {
-  Chip,
-  ControlledDateField,
-  CountryField,
-  DATE_FIELD_WIDTH,
-  FieldPair,
-  Inline,
-} from '@/components/ui';
+import { Chip, CountryField, DateRangeFields, Inline } from '@/components/ui';
 import { useLedger } from '@/features/days/hooks/use-ledger';
 import { tripsOf } from '@/features/trips/utils/trips';
 import type { StayFields } from '../utils/stay-schema';
@@ -34,21 +27,7 @@ export function StayFieldset({ control }: { control: Control<StayFields> }): Rea
         suggested={[...new Set([home, ...recent])].slice(0, SUGGESTIONS)}
         onChange={country.field.onChange}
       />
-      <FieldPair
-        minWidth={DATE_FIELD_WIDTH}
-        first={
-          <ControlledDateField
-            control={control}
-            name="start"
-            rules={{ deps: 'end' }}
-            label="First day"
-            max={today}
-          />
-        }
-        second={
-          <ControlledDateField control={control} name="end" label="Last day" min={firstDay} max={today} />
-        }
-      />
+      <DateRangeFields control={control} max={today} minEnd={firstDay} />
       <Inline gap={8} wrap>
         <Chip
           label="Until today"
