@@ -1,6 +1,6 @@
 import { parse } from 'papaparse';
 import type { PointSource } from '@/features/days/types/point.types';
-import { faultOf, type FixFault } from '@/features/days/utils/place-fix';
+import { faultOf, MAX_OFFSET_MIN, type FixFault } from '@/features/days/utils/place-fix';
 import { toCsv } from '@/features/reports/utils/csv';
 import type { BackupPoint } from '../types/backup.types';
 import { createDamagedError, createInvalidValueError } from './backup-errors';
@@ -35,8 +35,6 @@ const FIELD_BY_FAULT: Record<FixFault, string> = {
   time: 'timestamp',
   future: 'timestamp',
 };
-
-const MAX_OFFSET_MINUTES = 14 * 60;
 
 export function serializePoints(points: readonly BackupPoint[]): string {
   return toCsv([
@@ -88,7 +86,7 @@ function findInvalidField(point: BackupPoint, now: number): string | null {
   const fault = faultOf(point, Math.max(now, point.createdAt));
   if (fault) return FIELD_BY_FAULT[fault];
   if (!Number.isInteger(point.tzOffsetMin)) return 'tzOffsetMin';
-  if (Math.abs(point.tzOffsetMin) > MAX_OFFSET_MINUTES) return 'tzOffsetMin';
+  if (Math.abs(point.tzOffsetMin) > MAX_OFFSET_MIN) return 'tzOffsetMin';
   if (Number.isNaN(point.accuracyM)) return 'accuracyM';
   if (Number.isNaN(point.speed)) return 'speed';
   if (Number.isNaN(point.altitude)) return 'altitude';

@@ -14,7 +14,7 @@ export interface Origin {
 
 /** Satellite time can run a little ahead of the phone's clock. */
 const CLOCK_SKEW_MS = MINUTE_MS;
-const MAX_OFFSET_MIN = 14 * 60;
+export const MAX_OFFSET_MIN = 14 * 60;
 
 function finite(value: number | null | undefined): number | null {
   return typeof value === 'number' && Number.isFinite(value) ? value : null;
