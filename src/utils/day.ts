@@ -75,6 +75,11 @@ export function rangeLength({ start, end }: DayRange): number {
   return Math.max(0, end - start + 1);
 }
 
+/** A date in several of `ranges` is counted once for each. */
+export function sumRangeLengths(ranges: readonly DayRange[]): number {
+  return ranges.reduce((sum, range) => sum + rangeLength(range), 0);
+}
+
 /** The dates in both ranges. Its length is 0 when they do not meet. */
 export function overlap(a: DayRange, b: DayRange): DayRange {
   return { start: Math.max(a.start, b.start), end: Math.min(a.end, b.end) };

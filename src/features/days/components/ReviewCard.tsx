@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { GapTile, Row, RowGroup } from '@/components/ui';
-import { rangeLength } from '@/utils/day';
+import { sumRangeLengths } from '@/utils/day';
 import { formatRange, plural } from '@/utils/format';
 import { useLedger } from '../hooks/use-ledger';
 import { claimableDaysOf, gapsOf } from '../utils/ledger';
@@ -13,7 +13,7 @@ export function ReviewCard(): ReactNode {
   const gaps = gapsOf(ledger);
   const latestGap = gaps.at(-1);
   const claimable = claimableDaysOf(ledger).length;
-  const gapDays = gaps.reduce((total, gap) => total + rangeLength(gap), 0);
+  const gapDays = sumRangeLengths(gaps);
   const review = (): void => navigation.navigate('Review');
   if (!latestGap && claimable === 0) return null;
   return (

@@ -7,7 +7,7 @@ import { useLedger } from '@/features/days/hooks/use-ledger';
 import { gapsOf } from '@/features/days/utils/ledger';
 import { BatchList } from '@/features/imports/components/BatchList';
 import { PageIntro } from '@/features/settings/components/PageIntro';
-import { rangeLength, type Day, type DayRange } from '@/utils/day';
+import { sumRangeLengths, type Day, type DayRange } from '@/utils/day';
 import { formatDay, formatRange, plural } from '@/utils/format';
 import { usePhotoAccess } from '../hooks/use-photo-access';
 import { createRangeSchema, getRecentRange, type ScanScope } from '../utils/scan-scope';
@@ -26,7 +26,7 @@ interface Props extends PickerProps {
 const SCROLL_MARGIN = 40;
 
 function describeGaps(gaps: readonly DayRange[], today: Day): string {
-  const dayCount = gaps.reduce((sum, gap) => sum + rangeLength(gap), 0);
+  const dayCount = sumRangeLengths(gaps);
   const onlyGap = gaps.length === 1 ? gaps[0] : undefined;
   return onlyGap
     ? `${plural(dayCount, 'day')}, ${formatRange(onlyGap, today)}`

@@ -6,7 +6,7 @@ import { projectCurrentStay, projectItinerary } from '@/features/visas/utils/pro
 import { activeStatuses } from '@/features/visas/utils/rule-status';
 import { dailyCounts, usageIn } from '@/features/visas/utils/usage';
 import { calendarCutoff, windowOn } from '@/features/visas/utils/window';
-import { rangeLength, type Day, type DayRange } from '@/utils/day';
+import { sumRangeLengths, type Day, type DayRange } from '@/utils/day';
 import { memoize } from '@/utils/memoize';
 import type { PlanUsage, Schedule } from '../types/check.types';
 import type { PlannedTrip } from '../types/plan.types';
@@ -97,9 +97,10 @@ export function measurePlan(schedule: Schedule, plan: PlannedTrip, departure: Da
 
 /** Returns an upper bound on the days of `range` that trips in the rule's area use. */
 function countPlannedDays(schedule: Schedule, range: DayRange): number {
-  return schedule.plans
-    .filter((plan) => plan.end >= range.start && plan.start <= range.end && isPlanInArea(schedule, plan))
-    .reduce((dayCount, plan) => dayCount + rangeLength(plan), 0);
+  const plans = schedule.plans.filter(
+    (plan) => plan.end >= range.start && plan.start <= range.end && isPlanInArea(schedule, plan),
+  );
+  return sumRangeLengths(plans);
 }
 
 export function isWithinLimit(schedule: Schedule, plan: PlannedTrip, departure: Day): boolean {

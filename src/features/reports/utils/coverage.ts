@@ -1,10 +1,10 @@
 import type { Ledger } from '@/features/days/types/day.types';
 import { gapsOf } from '@/features/days/utils/ledger';
-import { overlap, rangeLength, type DayRange } from '@/utils/day';
+import { overlap, rangeLength, sumRangeLengths, type DayRange } from '@/utils/day';
 import type { Coverage } from '../types/report.types';
 
 export function countGapDays({ gaps }: Coverage): number {
-  return gaps.reduce((sum, gap) => sum + rangeLength(gap), 0);
+  return sumRangeLengths(gaps);
 }
 
 /** Finds the days of `range` with no data. Today is excluded, because it can still receive a fix. */

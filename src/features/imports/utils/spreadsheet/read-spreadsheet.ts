@@ -1,5 +1,5 @@
 import type { StayDraft } from '@/features/stays/services/stay.service';
-import { rangeLength, type Day } from '@/utils/day';
+import { rangeLength, sumRangeLengths, type Day } from '@/utils/day';
 import { UserError } from '@/utils/errors';
 import { formatDay, formatRange, plural } from '@/utils/format';
 import { ERROR_MESSAGES } from '../../constants/error-messages';
@@ -66,7 +66,7 @@ export async function readSpreadsheet(text: string, context: SpreadsheetContext)
     if (isRoundTrip) homeTravelDays.push(...(openEnd ? [start] : [start, end]));
   }
 
-  const dayCount = stays.reduce((sum, stay) => sum + rangeLength(stay), 0);
+  const dayCount = sumRangeLengths(stays);
   if (dayCount > IMPORT_LIMITS.spreadsheetDayCount) throw new UserError(ERROR_MESSAGES.tooManyDays);
   stays.sort((a, b) => a.start - b.start || a.end - b.end);
   return { stays, homeTravelDays, skipped: toDiagnostics(skipped), warnings: toDiagnostics(warnings) };
